@@ -1,0 +1,84 @@
+import { useImperativeHandle, useRef, useState } from 'react'
+import { WebView as NativeWebView } from 'react-native-webview'
+
+// The library hands a scheme outside this list to another app without asking us.
+const EVERY_ORIGIN = ['*']
+const CRASH_DESCRIPTION = 'ERR_RENDERER_GONE'
+
+const drawNothing = () => null
+
+export function WebView({ ref, url, script, style, onMessage, onRequest, onOpenWindow, onNavigate, onProgress, onError }) {
+    const nativeRef = useRef(null)
+    const page = useRef({ url, hasCrashed: false })
+    const [{ source, viewNumber }, setTarget] = useState({ source: { uri: url }, viewNumber: 0 })
+
+    useImperativeHandle(ref, () => {
+        function load(uri) {
+            const { url: shownUrl, hasCrashed } = page.current
+            if (uri === shownUrl && !hasCrashed) {
+                nativeRef.current.reload()
+                return
+            }
+            page.current.hasCrashed = false
+            // Only a changed source loads, and the last one may be this same address. GET is the default either way.
+            // A view whose renderer has gone can never draw again, so it is replaced.
+            setTarget((last) => ({
+                source: last.source.method ? { uri } : { uri, method: 'GET' },
+                viewNumber: hasCrashed ? last.viewNumber + 1 : last.viewNumber,
+            }))
+        }
+        return {
+            load,
+            reload: () => load(page.current.url),
+            goBack: () => nativeRef.current.goBack(),
+            goForward: () => nativeRef.current.goForward(),
+            stop: () => nativeRef.current.stopLoading(),
+        }
+    }, [])
+
+    function reportNavigation({ url: shownUrl, title, canGoBack, canGoForward }) {
+        page.current.url = shownUrl
+        onNavigate?.({ url: shownUrl, title, canGoBack, canGoForward })
+    }
+
+    function reportCrash() {
+        page.current.hasCrashed = true
+        onError?.(CRASH_DESCRIPTION)
+    }
+
+    // This is iOS, which tells only the address. On Android our patch sends the whole message.
+    function reportFile({ nativeEvent }) {
+        const unknown = { userAgent: null, disposition: null, mimeType: null, sizeBytes: null }
+        onMessage?.(JSON.stringify({ type: 'file', url: nativeEvent.downloadUrl, ...unknown }))
+    }
+
+    return (
+        <NativeWebView
+            key={viewNumber}
+            ref={nativeRef}
+            source={source}
+            containerStyle={style}
+            originWhitelist={EVERY_ORIGIN}
+            injectedJavaScript={script}
+            injectedJavaScriptForMainFrameOnly={false}
+            injectedJavaScriptBeforeContentLoaded={script}
+            injectedJavaScriptBeforeContentLoadedForMainFrameOnly={false}
+            allowsBackForwardNavigationGestures
+            allowsFullscreenVideo
+            allowsInlineMediaPlayback
+            renderLoading={drawNothing}
+            renderError={drawNothing}
+            onMessage={({ nativeEvent }) => onMessage?.(nativeEvent.data)}
+            onFileDownload={reportFile}
+            onShouldStartLoadWithRequest={(request) =>
+                onRequest?.({ url: request.url, isTopFrame: request.isTopFrame ?? true }) ?? true
+            }
+            onOpenWindow={({ nativeEvent }) => onOpenWindow?.(nativeEvent.targetUrl)}
+            onNavigationStateChange={reportNavigation}
+            onLoadProgress={({ nativeEvent }) => onProgress?.(nativeEvent.progress)}
+            onError={({ nativeEvent }) => onError?.(nativeEvent.description)}
+            onRenderProcessGone={reportCrash}
+            onContentProcessDidTerminate={reportCrash}
+        />
+    )
+}
