@@ -75,7 +75,7 @@ const TAG_READERS = {
     byterange: (byterange) => ({ byterange }),
     gap: () => ({ isGap: true }),
     discontinuity: (_, { period }) => ({ period: period + 1 }),
-    'media-sequence': ({ number }) => ({ sequence: number > 0 && number < 2 ** 64 ? BigInt(number) : 0n }),
+    'media-sequence': ({ number }) => ({ sequence: number > 0 && Number.isSafeInteger(number) ? number : 0 }),
     endlist: () => ({ isComplete: true }),
     'playlist-type': ({ playlistType }, { isComplete }) => ({ isComplete: isComplete || playlistType === 'VOD' }),
     'stream-inf': ({ attributes = {} }) => ({ variantAttributes: attributes }),
@@ -132,7 +132,7 @@ function addSegment(url, state) {
     if (!state.isGap) {
         state.segments.push({ url, range, key: keyInForce(state), map, period, start, duration })
     }
-    state.sequence += 1n
+    state.sequence += 1
     Object.assign(state, { durationSeconds: start + duration, duration: null, byterange: null, isGap: false })
 }
 
@@ -150,7 +150,7 @@ function readLines(lines, url, variables) {
         rangeEnds: new Map(),
         durationSeconds: 0,
         period: 0,
-        sequence: 0n,
+        sequence: 0,
         duration: null,
         byterange: null,
         key: null,
