@@ -58,8 +58,8 @@ const UNCONVERTIBLE = [
     ['MPEG-2 video in TS', 'unknown-codec', () => withStreamType([0x1b, 0xe1, 0x00], 0x02)],
     ['LATM sound in TS', 'unknown-codec', () => withStreamType([0x0f, 0xe1, 0x01], 0x11)],
     ['an unknown picture codec in fMP4', 'unknown-codec', () => withMapChange('avc1\0', 'zzzz')],
-    ['an unknown sound codec in fMP4', 'unknown-codec', () => withMapChange('mp4a', 'zzzz')],
-    ['an unknown kind of MPEG-4 sound in fMP4', 'unknown-codec', () => withMapChange([0x40, 0x15], [0xe1])],
+    ['an fMP4 track with no description', 'unknown-codec', () => withMapChange('stsd', 'free')],
+    ['an unknown sound codec in fMP4', 'unknown-codec', () => withMapChange([0x40, 0x15], [0xe1])],
     ['a change of codec', 'codec-changed', () => streamOf([...segmentsOf('ts'), ...segmentsOf('ts-mp3')])],
     ['a sound rendition with no sound', 'no-frames', withSilentRendition],
 ]

@@ -28,7 +28,7 @@ async function readIndexBoxes(resource) {
     return found
 }
 
-/** The library passes in silence over a track that it does not know, so its count is checked against the boxes. */
+/** The library passes in silence over a track that it cannot describe, so its count is checked against the boxes. */
 async function expectEveryTrack(input, { moov }) {
     const handlers = moov.flatMap((contents) => findBoxes(contents, ['trak', 'mdia', 'hdlr']))
     const promised = handlers.filter((handler) => MEDIA_HANDLERS.includes(toText(handler.subarray(8, 12))))
