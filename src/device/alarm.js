@@ -1,5 +1,5 @@
 import notifee, { AlarmType, AndroidNotificationSetting, TriggerType } from 'react-native-notify-kit'
-import { createInOrder } from './in-order.js'
+import { createTurns } from '../util/turns.js'
 import { createServiceChannel, describeAlarm, SERVICE_ID } from './service-notification.js'
 
 // The library refuses a time that has passed.
@@ -20,12 +20,12 @@ async function schedule(alarm) {
 
 /** Android's exact alarm, which is one of the few things that may start the service with the app closed. */
 export function createAlarm() {
-    const inOrder = createInOrder()
+    const inTurn = createTurns()
     let latest = null
 
     function set(alarm) {
         latest = alarm
-        return inOrder(() => schedule(alarm))
+        return inTurn(() => schedule(alarm))
     }
 
     return {

@@ -3,13 +3,13 @@ import BlobUtil from 'react-native-blob-util'
 import { createDecipheriv } from 'react-native-quick-crypto'
 import { findFile } from './files.js'
 import { withStorageFailures } from './native-error.js'
-import { toPath, toUri } from './uri.js'
+import { toPath } from './uri.js'
 
 const toHex = (bytes) => Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('')
 
 export const nativeCrypto = {
     ...withStorageFailures({
-        hashFile: (ref, algorithm) => BlobUtil.fs.hash(toPath(findFile(toUri(ref)).uri), algorithm),
+        hashFile: (ref, algorithm) => BlobUtil.fs.hash(toPath(findFile(ref).uri), algorithm),
     }),
     hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     randomHex: async (byteCount) => toHex(getRandomValues(new Uint8Array(byteCount))),

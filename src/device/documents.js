@@ -1,4 +1,3 @@
-import { Directory } from 'expo-file-system'
 import { lastSegmentOf, withoutEndSlash } from './uri.js'
 
 export const STORAGE_PROVIDER = 'content://com.android.externalstorage.documents/'
@@ -27,8 +26,5 @@ export function createDocument(directory, name) {
     return { ref, name: nameInUri(ref) ?? listDocuments(directory).find((entry) => entry.ref === ref)?.name ?? name }
 }
 
-/** Whether the picked folder that holds `uri` is gone, as when its card is out or its access was revoked. */
-export function isTreeGone(uri) {
-    const [treeUri] = /^content:\/\/[^/]+\/tree\/[^/]+/.exec(uri) ?? []
-    return Boolean(treeUri) && !new Directory(treeUri).exists
-}
+/** The URI of the picked folder that a document is in. A file that was picked by itself has none. */
+export const treeOf = (uri) => /^content:\/\/[^/]+\/tree\/[^/]+/.exec(uri)?.[0]

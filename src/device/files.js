@@ -1,16 +1,25 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
 import { Failure } from '../failure.js'
 import { isOwnRef } from '../file/ref.js'
-import { createDocument, isTreeGone, listDocuments } from './documents.js'
+import { createDocument, listDocuments, treeOf } from './documents.js'
 import { withStorageFailures } from './native-error.js'
 import { isAndroid } from './platform.js'
 import { isDocumentUri, isRoot, joinUri, lastSegmentOf, requireOwn, toUri } from './uri.js'
 
+/** Whether the picked folder that holds `ref` is gone, as when its card is out or its access has ended. */
+function isOutOfReach(ref) {
+    if (isOwnRef(ref)) {
+        return false
+    }
+    const folderUri = isDocumentUri(ref) ? treeOf(ref) : ref.replace(/[^/]+$/, '')
+    return Boolean(folderUri) && !new Directory(folderUri).exists
+}
+
 /** Checks first, because Android creates a missing file when it opens one for writing. */
-export function findFile(uri) {
-    const file = new File(uri)
+export function findFile(ref) {
+    const file = new File(toUri(ref))
     if (!file.exists) {
-        throw new Failure(isTreeGone(uri) ? 'storage-error' : 'file-missing')
+        throw new Failure(isOutOfReach(ref) ? 'storage-error' : 'file-missing')
     }
     return file
 }
@@ -35,6 +44,15 @@ function claimName(folder, name) {
         throw new Failure('name-taken')
     }
     return new File(uri)
+}
+
+/** Numbers a taken name, so that a folder picked on iOS acts like one picked on Android. */
+function toFreeName(folderUri, name) {
+    let freeName = name
+    for (let number = 1; findFileOrFolder(joinUri(folderUri, freeName)); number++) {
+        freeName = name.replace(/(\.[^.]+)?$/, ` (${number})$1`)
+    }
+    return freeName
 }
 
 function withHandle(file, mode, job) {
@@ -68,10 +86,11 @@ export const files = withStorageFailures({
         return names.map((name) => entryIn(folder, isAndroid ? name : name.normalize('NFC')))
     },
 
-    create(folder, name) {
+    create(folder, wantedName) {
         if (isDocumentUri(folder)) {
-            return createDocument(openFolder(folder), name)
+            return createDocument(openFolder(folder), wantedName)
         }
+        const name = isOwnRef(folder) ? wantedName : toFreeName(folder, wantedName)
         const file = claimName(folder, name)
         file.create()
         // On iOS, Expo does not report a creation that failed.
@@ -82,7 +101,7 @@ export const files = withStorageFailures({
     },
 
     append(ref, bytes) {
-        const file = findFile(toUri(ref))
+        const file = findFile(ref)
         // A document's handle can close in mid-write, and on iOS `write` crashes when the disk is full.
         if (isDocumentUri(ref)) {
             file.write(bytes, { append: true })
@@ -92,7 +111,7 @@ export const files = withStorageFailures({
     },
 
     read(ref, offset, length) {
-        const file = findFile(toUri(ref))
+        const file = findFile(ref)
         try {
             return readBlock(file, offset, length)
         } catch (error) {
@@ -106,7 +125,7 @@ export const files = withStorageFailures({
 
     writeAt(ref, offset, bytes) {
         requireOwn(ref)
-        withHandle(findFile(toUri(ref)), FileMode.ReadWrite, (handle) => {
+        withHandle(findFile(ref), FileMode.ReadWrite, (handle) => {
             handle.offset = offset
             handle.writeBytes(bytes)
         })
@@ -115,13 +134,13 @@ export const files = withStorageFailures({
     rename(ref, folder, name) {
         requireOwn(ref, folder)
         // The roots share a volume, so this is instant, and no other call can take the name in between.
-        findFile(toUri(ref)).moveSync(claimName(folder, name))
+        findFile(ref).moveSync(claimName(folder, name))
         return entryIn(folder, name)
     },
 
     remove(ref) {
         const entry = findFileOrFolder(toUri(ref))
-        if (!entry && isTreeGone(ref)) {
+        if (!entry && isOutOfReach(ref)) {
             throw new Failure('storage-error')
         }
         entry?.delete()

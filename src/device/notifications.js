@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications'
-import { createInOrder } from './in-order.js'
+import { createTurns } from '../util/turns.js'
 import { isAndroid } from './platform.js'
 
 const CHANNEL_ID = 'results'
@@ -43,7 +43,7 @@ async function cancel(id) {
 }
 
 export function createNotifications(taps) {
-    const inOrder = createInOrder()
+    const inTurn = createTurns()
 
     function reportTap(response) {
         // Android also reports any launch that carries extras, such as a share, as a response.
@@ -60,8 +60,8 @@ export function createNotifications(taps) {
 
     return {
         requestPermission,
-        show: (notification) => inOrder(() => show(notification)),
-        cancel: (id) => inOrder(() => cancel(id)),
+        show: (notification) => inTurn(() => show(notification)),
+        cancel: (id) => inTurn(() => cancel(id)),
         subscribe: taps.subscribe,
     }
 }

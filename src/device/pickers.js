@@ -1,11 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker'
 import { Directory } from 'expo-file-system'
+import BlobUtil from 'react-native-blob-util'
 import { locateDocument, STORAGE_PROVIDER } from './documents.js'
 import { withStorageFailures } from './native-error.js'
 import { isAndroid } from './platform.js'
 import { lastSegmentOf, withoutEndSlash } from './uri.js'
 
-const SUGGESTED_FOLDER = `${STORAGE_PROVIDER}document/${encodeURIComponent('primary:Download/Tributary')}`
+const SUGGESTED_NAME = 'Tributary'
 const DISMISSED_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED']
 
 // `home` is the Documents folder of internal storage on older phones. Any other volume is removable.
@@ -20,10 +21,16 @@ function toPlace(ref) {
     return { ref, name: path || volumeId, volume: INTERNAL_VOLUMES.includes(volumeId) ? 'internal' : 'sd' }
 }
 
+/** The picker opens only at a folder that exists. Since Android 11, an app may make one in Download unasked. */
+async function prepareSuggestion() {
+    await BlobUtil.fs.mkdir(`${BlobUtil.fs.dirs.LegacyDownloadDir}/${SUGGESTED_NAME}`).catch(() => {})
+    return `${STORAGE_PROVIDER}document/${encodeURIComponent(`primary:Download/${SUGGESTED_NAME}`)}`
+}
+
 export const pickers = withStorageFailures({
     async folder() {
         try {
-            const directory = await Directory.pickDirectoryAsync(isAndroid ? SUGGESTED_FOLDER : undefined)
+            const directory = await Directory.pickDirectoryAsync(isAndroid ? await prepareSuggestion() : undefined)
             return toPlace(withoutEndSlash(directory.uri))
         } catch (error) {
             if (DISMISSED_CODES.includes(error.code)) {

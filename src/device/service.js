@@ -1,11 +1,11 @@
 import notifee from 'react-native-notify-kit'
-import { createInOrder } from './in-order.js'
+import { createTurns } from '../util/turns.js'
 import { lifecycle } from './sensors.js'
 import { createServiceChannel, describeProgress } from './service-notification.js'
 
 /** Android's foreground service. It runs while the core wants it, and while a job passed to `holdDuring` lasts. */
 export function createService() {
-    const inOrder = createInOrder()
+    const inTurn = createTurns()
     const taskEnders = []
     let wantedStatus = null
     let holdCount = 0
@@ -29,7 +29,7 @@ export function createService() {
         taskEnders.splice(0).forEach((end) => end())
     }
 
-    const settle = () => inOrder(applyWishes)
+    const settle = () => inTurn(applyWishes)
 
     lifecycle.subscribe((state) => {
         if (state === 'foreground') {

@@ -5,7 +5,7 @@ import { Failure } from '../failure.js'
 import { findFile } from './files.js'
 import { withStorageFailures } from './native-error.js'
 import { isAndroid } from './platform.js'
-import { requireOwn, toPath, toUri } from './uri.js'
+import { requireOwn, toPath } from './uri.js'
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1
 const NO_VIEWER = /No Activity found|document is not supported/
@@ -24,13 +24,13 @@ function view(file, mimeType) {
 export const sharing = withStorageFailures({
     async open(ref, mimeType) {
         try {
-            await view(findFile(toUri(ref)), mimeType)
+            await view(findFile(ref), mimeType)
         } catch (error) {
             throw NO_VIEWER.test(error.message) ? new Failure('no-viewer') : error
         }
     },
     async share(ref, mimeType) {
         requireOwn(ref)
-        await shareAsync(findFile(toUri(ref)).uri, { mimeType })
+        await shareAsync(findFile(ref).uri, { mimeType })
     },
 })
