@@ -1,0 +1,4 @@
+import { testDeviceContract } from '../contract/index.js'
+import { createFixture } from './fixture.js'
+
+testDeviceContract(test, createFixture)
