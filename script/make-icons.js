@@ -1,6 +1,6 @@
-import fs from 'node:fs'
 import path from 'node:path'
 import { chromium } from '@playwright/test'
+import { findChromium } from '../test/support/find-program.js'
 
 const AMBER = '#db9e2c'
 
@@ -26,18 +26,6 @@ function drawPage({ size, share, color, background = 'none' }) {
             <svg width="${size}" height="${size}" viewBox="${edge} ${edge} ${span} ${span}" style="display: block"
                 fill="${color}" stroke="${color}" stroke-linecap="round" stroke-linejoin="round">${MARK}</svg>
         </body>`
-}
-
-function findChromium() {
-    const names = ['chromium', 'chromium-browser', 'google-chrome']
-    const candidates = process.env.PATH.split(path.delimiter).flatMap((folder) =>
-        names.map((name) => path.join(folder, name)),
-    )
-    const found = process.env.CHROMIUM_PATH ?? candidates.find((file) => fs.existsSync(file))
-    if (!found) {
-        throw new Error('Put Chromium on PATH, or set CHROMIUM_PATH.')
-    }
-    return found
 }
 
 const browser = await chromium.launch({ executablePath: findChromium() })
