@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import * as fc from 'fast-check'
+import { Failure } from '../../../src/failure.js'
+import { box } from '../../../src/transfer/hls/box.js'
 import { inspectMp4 } from '../../support/mp4.js'
 import { convertFiles, filesOf, KINDS, PID, segmentsOf, streamOf, without } from './streams.js'
 
@@ -28,6 +30,14 @@ const BAD_RESOURCES = [
     ['a TS segment that ends in zeros', 'ts', 'index-1.mpegts', (bytes) => bytes.fill(0, 188 * 10)],
     ['an fMP4 segment cut short', 'fmp4', 'index-1.m4s', cutShort],
     ['an fMP4 segment without its frames', 'fmp4', 'index-1.m4s', (bytes) => bytes.subarray(0, bytes.indexOf('mdat') - 4)],
+    ['an fMP4 segment that ends in zeros', 'fmp4', 'index-1.m4s', (bytes) => bytes.fill(0, bytes.indexOf('moof') - 4)],
+    ['an fMP4 segment with frames that nothing lists', 'fmp4', 'index-1.m4s', (bytes) => replacing(bytes, 'traf', 'free')],
+    [
+        'a sound frame that swallows the rest',
+        'separate-aac',
+        'sound-1.aac',
+        (bytes) => replacing(bytes, [0x60, 0x40], [0x60, 0x43]),
+    ],
     ['a map cut short', 'fmp4', 'index-map-0.mp4', cutShort],
 ]
 
@@ -82,6 +92,23 @@ test('a full disk and a missing file are reported as they are', async () => {
         await assert.rejects(convert(), { code: 'disk-full' })
         await device.files.remove(refOf(2))
         await assert.rejects(convert(), { code: 'file-missing' })
+    })
+})
+
+test('a read that fails in the middle of a large fMP4 segment is reported as it is', async () => {
+    const files = filesOf('fmp4')
+    files['index-0.m4s'] = Buffer.concat([files['index-0.m4s'], box('free', new Uint8Array(600_000)), files['index-1.m4s']])
+    await convertFiles(files, async ({ convert, device }) => {
+        const { read } = device.files
+        let readCount = 0
+        let goodReads = Infinity
+        device.files.read = (...place) =>
+            readCount++ < goodReads ? read(...place) : Promise.reject(new Failure('storage-error'))
+        await convert()
+        for (goodReads = readCount - 1; goodReads >= 0; goodReads--) {
+            readCount = 0
+            await assert.rejects(convert(), { code: 'storage-error' })
+        }
     })
 })
 

@@ -33,7 +33,7 @@ export function streamOf(segments, tag = '') {
 }
 
 /** The numbers that ffmpeg gives the parts of a transport stream. */
-export const PID = { picture: 0x100, sound: 0x101 }
+export const PID = { association: 0, picture: 0x100, sound: 0x101 }
 export const pidOf = (packet) => packet.readUInt16BE(1) & 0x1fff
 export const packetsOf = (bytes) =>
     Array.from({ length: bytes.length / 188 }, (_, index) => bytes.subarray(188 * index, 188 * (index + 1)))

@@ -76,3 +76,8 @@ test('sound that steps back a little while the picture runs on stays on the same
     const sound = [...framesOf({ start: 0, seconds: 3, clock: 10 }), ...framesOf({ start: 3, seconds: 3, clock: 12 })]
     assert.equal(placeFrames([framesOf({ start: 0, seconds: 6, clock: 10 }), sound])[1].at(-1), 4.5)
 })
+
+test('sound whose clock starts over in each segment is laid end to end', () => {
+    const sound = [0, 1, 2].flatMap((start) => framesOf({ start, seconds: 1, clock: 0 }))
+    assertFollowPlaylist(framesOf({ start: 0, seconds: 3, clock: 0 }), sound)
+})

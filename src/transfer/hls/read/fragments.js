@@ -1,52 +1,13 @@
 import { BufferSource, CustomSource, EncodedPacketSink, Input, MP4 } from 'mediabunny'
-import { findBoxes, LONG_HEADER_BYTES, readBoxHeader } from '../box.js'
-import { toText, viewOf } from '../bytes.js'
+import { toText } from '../bytes.js'
 import { badSegment, cannotConvert } from '../faults.js'
+import { expectEverything, surveyBoxes } from './fragment-boxes.js'
 import { UNIT_RULES } from './picture-units.js'
 import { STEP_BYTES } from './resource.js'
 
-const OPENING_BOXES = ['ftyp', 'styp', 'sidx', 'moof', 'moov', 'emsg', 'prft', 'free']
-const MEDIA_HANDLERS = ['vide', 'soun']
-
-const listMediaTracks = async (input) => [...(await input.getVideoTracks()), ...(await input.getAudioTracks())]
-
-export const isFragment = (head) => OPENING_BOXES.includes(toText(head.subarray(4, 8)))
-
-/** The contents of the boxes that describe the media. Walking to them proves that the resource is whole. */
-async function readIndexBoxes(resource) {
-    const found = { moov: [], moof: [] }
-    for (let at = 0; at < resource.size;) {
-        const header = readBoxHeader(await resource.read(at, at + LONG_HEADER_BYTES), resource.size - at)
-        if (!header) {
-            throw badSegment(resource.index)
-        }
-        if (header.type === 'moov' || header.type === 'moof') {
-            found[header.type].push((await resource.read(at + header.headerBytes, at + header.size)).slice())
-        }
-        at += header.size
-    }
-    return found
-}
-
-/** The library passes in silence over a track that it cannot describe, so its count is checked against the boxes. */
-async function expectEveryTrack(input, { moov }) {
-    const handlers = moov.flatMap((contents) => findBoxes(contents, ['trak', 'mdia', 'hdlr']))
-    const promised = handlers.filter((handler) => MEDIA_HANDLERS.includes(toText(handler.subarray(8, 12))))
-    if ((await listMediaTracks(input)).length < promised.length) {
-        throw cannotConvert('unknown-codec')
-    }
-}
-
-/** It is as silent about a frame that it cannot reach. */
-function hasEveryFrame(cursors, { moof }) {
-    const promised = new Map()
-    for (const fragment of moof.flatMap((contents) => findBoxes(contents, ['traf']))) {
-        const firstFields = (type) => findBoxes(fragment, [type]).map((contents) => viewOf(contents).getUint32(4))
-        const [trackId] = firstFields('tfhd')
-        firstFields('trun').forEach((count) => promised.set(trackId, (promised.get(trackId) ?? 0) + count))
-    }
-    const fitsItsMap = promised.size === 0 || cursors.some(({ id }) => promised.has(id))
-    return fitsItsMap && cursors.every(({ id, frameCount }) => frameCount >= (promised.get(id) ?? 0))
+function toSource({ size, read }) {
+    // A read that fails ahead of need is made again, and fails aloud, when its bytes are wanted.
+    return new CustomSource({ getSize: () => size, read, prefetchProfile: 'fileSystem', handleUnhandledError: () => {} })
 }
 
 async function readFormat(track, firstPacket) {
@@ -68,7 +29,7 @@ async function readFormat(track, firstPacket) {
 
 async function openCursors(input, openTrack) {
     const cursors = []
-    for (const track of await listMediaTracks(input)) {
+    for (const track of [...(await input.getVideoTracks()), ...(await input.getAudioTracks())]) {
         const sink = new EncodedPacketSink(track)
         const packet = await sink.getFirstPacket()
         const format = packet && (await readFormat(track, packet))
@@ -100,12 +61,12 @@ async function advance(cursors, repeatsSetup) {
  */
 export function createFragmentReader(openTrack, { repeatsSetup }) {
     let initInput
+    let mapHandlers = []
 
     async function readMap(resource) {
-        const boxes = await readIndexBoxes(resource)
+        mapHandlers = (await surveyBoxes(resource)).handlers
         initInput = new Input({ source: new BufferSource(await resource.read(0, resource.size)), formats: [MP4] })
         await initInput.getTracks().catch(() => Promise.reject(badSegment(resource.index)))
-        await expectEveryTrack(initInput, boxes)
     }
 
     async function* read({ resource, isMap }) {
@@ -113,20 +74,17 @@ export function createFragmentReader(openTrack, { repeatsSetup }) {
             await readMap(resource)
             return
         }
-        const boxes = await readIndexBoxes(resource)
-        const source = new CustomSource({ getSize: () => resource.size, read: resource.read })
-        const input = new Input({ source, formats: [MP4], initInput })
+        const survey = await surveyBoxes(resource, mapHandlers)
+        const input = new Input({ source: toSource(resource), formats: [MP4], initInput })
         try {
-            await expectEveryTrack(input, boxes)
             const cursors = await openCursors(input, openTrack)
             const unfinished = () => cursors.filter(({ packet }) => packet)
-            for (let byteCount = 0; unfinished().length > 0;) {
+            let byteCount = 0
+            while (unfinished().length > 0) {
                 byteCount += await advance(unfinished(), repeatsSetup)
                 yield Math.min(byteCount / resource.size, 1)
             }
-            if (!hasEveryFrame(cursors, boxes)) {
-                throw badSegment(resource.index)
-            }
+            expectEverything(survey, { tracks: cursors, byteCount })
         } finally {
             input.dispose()
         }

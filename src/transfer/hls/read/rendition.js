@@ -1,5 +1,6 @@
 import { badSegment } from '../faults.js'
-import { createFragmentReader, isFragment } from './fragments.js'
+import { isFragment } from './fragment-boxes.js'
+import { createFragmentReader } from './fragments.js'
 import { createPackedSoundReader, readLeadingTags } from './packed-sound.js'
 import { openResource, STEP_BYTES } from './resource.js'
 import { readSoundHeader, SOUND_HEADER_BYTES } from './sound-headers.js'

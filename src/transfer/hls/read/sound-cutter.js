@@ -89,6 +89,10 @@ export function createSoundCutter({ onFrame, onDamage, mayLackStamps = false }) 
             }
             at = end
         }
+        // A stream may end inside a frame, but whole frames in there mean that its length was wrong.
+        if (isLast && findFirstFrame(bytes.subarray(at + 1), true) !== null) {
+            onDamage()
+        }
         queue.drop(at)
     }
 

@@ -82,10 +82,14 @@ function clockDifference(run, leader) {
 }
 
 /** One track's clock stumbled while another's ran on through the same stretch, so moving it would break their sync. */
-function keepsItsClock({ placed, waiting: [run] }, lanes) {
-    const start = run.start + placed?.shift
-    const runsOn = (other) => other && other !== placed && playTogether(other, run) && start < other.end
-    return run.hasClock && start > placed?.end - LEEWAY_SECONDS && lanes.some((lane) => runsOn(lane.placed))
+function keepsItsClock({ placed, waiting: [run] }, others) {
+    if (!placed || !run.hasClock) {
+        return false
+    }
+    const start = run.start + placed.shift
+    const startsOver = run.start <= placed.start || start <= placed.end - LEEWAY_SECONDS
+    const runsOn = (other) => other && playTogether(other, run) && start < other.end
+    return !startsOver && others.some((lane) => runsOn(lane.placed))
 }
 
 function shiftsOfGroup(group, leader, lanes) {
