@@ -8,12 +8,12 @@ export class Failure extends Error {
     }
 }
 
-export function toFailure(error) {
-    return error instanceof Failure ? error : new Failure('unexpected', { kind: error?.name })
-}
-
 /** The plain form of an error that state and storage hold. */
 export function toProblem(error) {
-    const { code, details } = toFailure(error)
-    return { code, details }
+    if (error instanceof Failure) {
+        return { code: error.code, details: error.details }
+    }
+    // Its message is left out, because libraries quote links and headers in theirs.
+    console.error(error?.stack?.replace(error.message, ''))
+    return { code: 'unexpected', details: { kind: error?.name } }
 }

@@ -50,3 +50,11 @@ export function createBreather(clock, signal) {
         stopIfAborted(signal)
     }
 }
+
+/** For work that cannot be stopped: it goes on, but nobody waits for it. */
+export function unlessAborted(promise, signal) {
+    return new Promise((resolve, reject) => {
+        const stopListening = onAbort(signal, () => reject(new Failure('cancelled')))
+        promise.then(resolve, reject).finally(stopListening)
+    })
+}
