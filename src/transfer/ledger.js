@@ -1,0 +1,63 @@
+import { KIB } from '../constant.js'
+import { findGaps, lengthOf } from '../file/spans.js'
+import { maxBy, sumOf } from '../util/list.js'
+
+const SMALLEST_SAVING_SECONDS = 0.04
+const SMALLEST_CUT_BYTES = 16 * KIB
+
+/**
+ * Where an idle connection should cut in, as `{ claim, start }`, or null if that would save nothing. It helps the claim
+ * that will finish last, and leaves it what it can fetch while the helper starts up and fetches the rest. Where more
+ * connections are about to be idle, it takes only its share.
+ */
+export function chooseCut(claims, idleCount, { helperRate, startSeconds, rateOf, waitOf }) {
+    const estimates = claims.filter(lengthOf).map((claim) => {
+        const [bytes, rate, waitSeconds] = [lengthOf(claim), rateOf(claim.flight), waitOf(claim.flight)]
+        return { claim, bytes, rate, waitSeconds, seconds: waitSeconds + bytes / rate }
+    })
+    const last = maxBy(estimates, ({ seconds }) => seconds)
+    if (!last) {
+        return null
+    }
+    const secondsTogether = (workers, helperCount) =>
+        (sumOf(workers, ({ bytes, rate, waitSeconds }) => bytes + rate * waitSeconds) +
+            helperCount * helperRate * startSeconds) /
+        (sumOf(workers, ({ rate }) => rate) + helperCount * helperRate)
+    const pairedBytes = helperRate * (secondsTogether([last], 1) - startSeconds)
+    const sharedBytes = helperRate * Math.max(startSeconds, secondsTogether(estimates, idleCount) - startSeconds)
+    const fairBytes = Math.round(Math.min(pairedBytes, Math.max(sharedBytes, helperRate * 2 * SMALLEST_SAVING_SECONDS)))
+    const isHopeless = last.rate < helperRate / 4 && last.bytes - fairBytes < SMALLEST_CUT_BYTES
+    const takenBytes = isHopeless ? last.bytes : fairBytes
+    // Cutting a request short wastes what is already on its way, so a small saving is not worth it.
+    const savesEnough = fairBytes / last.rate >= Math.max(SMALLEST_SAVING_SECONDS, startSeconds / 2)
+    return savesEnough && (isHopeless || takenBytes >= SMALLEST_CUT_BYTES)
+        ? { claim: last.claim, start: last.claim.end - takenBytes }
+        : null
+}
+
+/**
+ * Who has which bytes. `pieces` are the bytes held. A claim, `{ start, end, flight }`, is what one connection is still to
+ * fetch: its start moves as bytes arrive, and its end when another connection helps.
+ */
+export function createLedger({ chunks, pieces }) {
+    const claims = new Set()
+    const withinChunk = ({ start, end }) => ({
+        start,
+        end: Math.min(end, chunks.find((chunk) => chunk.end > start)?.end ?? end),
+    })
+
+    return {
+        pieces,
+        claims,
+
+        /** The first bytes of `span` that nobody holds or has claimed, up to the end of their chunk. */
+        findUnclaimed(span) {
+            const [gap] = findGaps(span, [...pieces, ...claims])
+            return gap ? withinChunk(gap) : null
+        },
+
+        pieceEndingAt: (position) => pieces.find((piece) => piece.end === position && !piece.isBusy),
+
+        pieceHolding: (position) => pieces.find((piece) => piece.start <= position && position < piece.end),
+    }
+}

@@ -1,0 +1,168 @@
+import { KIB, MIB } from '../constant.js'
+import { lengthOf } from '../file/spans.js'
+import { stopIfAborted } from '../util/abort.js'
+import { createChecks } from './checks.js'
+import { planChunks, wantedSpan } from './chunk-plan.js'
+import { chooseCut, createLedger } from './ledger.js'
+import { versionFolder } from './pieces.js'
+import { askForRange } from './range-request.js'
+import { receive } from './receiver.js'
+
+// A reply that JavaScript cannot keep up with piles up in the phone's memory, so a task asks for only this much at once.
+const OUTSTANDING_BYTES = 128 * MIB
+const LARGEST_REQUEST_BYTES = 32 * MIB
+
+/**
+ * The scheduler's jobs for the bytes in `window` of a file whose first reply is in: fetching what nobody has, helping
+ * whoever is last, and checking held bytes against the server.
+ */
+export function createRangeWork(transfer, { link, habits, pieces, window }) {
+    const { files } = transfer.device
+    const task = transfer.task()
+    const { remote } = task
+    const { threads } = transfer
+    const wanted = wantedSpan(task)
+    const ledger = createLedger({ chunks: planChunks(window, threads), pieces })
+    const { claims } = ledger
+    const checks = createChecks(transfer, ledger)
+    let isTrusted = false
+    let isLinkReusable = false
+    let hasEnded = false
+    let laneCount = threads
+
+    const requestBytes = () =>
+        Math.min(habits.largestRequestBytes, LARGEST_REQUEST_BYTES, Math.floor(OUTSTANDING_BYTES / laneCount))
+    const isReplaceable = () => remote.acceptsRanges && (isLinkReusable || threads === 1)
+
+    /** The first request is for the whole file, and goes on past its claim until another request is known to work. */
+    function renewClaim(claim) {
+        const position = claim.start
+        if (position >= wanted.end) {
+            return false
+        }
+        if (position >= claim.reservedEnd) {
+            const grantedBytes = isLinkReusable ? 0 : claim.flight.reserve(requestBytes())
+            if (grantedBytes === 0 && isReplaceable()) {
+                return false
+            }
+            claim.reservedEnd = position + (grantedBytes || requestBytes())
+        }
+        if (position < claim.end) {
+            return true
+        }
+        const held = ledger.pieceHolding(position)
+        const rival = [...claims].find((other) => other.start === position && lengthOf(other) > 0)
+        if ((held || rival) && isReplaceable()) {
+            return false
+        }
+        if (rival) {
+            rival.end = rival.start
+            rival.flight.stop()
+        }
+        claim.start = held?.end ?? position
+        claim.end = held?.end ?? ledger.findUnclaimed({ start: position, end: wanted.end }).end
+        return true
+    }
+
+    /** Claims `span` for the flight, and stores the reply that `ask(claim)` gets for it. */
+    async function carry(flight, span, ask) {
+        const { piece = ledger.pieceEndingAt(span.start) } = span
+        const reservedBytes = flight.reserve(Math.min(lengthOf(span), requestBytes()))
+        const claim = { ...span, flight, piece, reservedEnd: span.start + (reservedBytes || Math.min(lengthOf(span), KIB)) }
+        claims.add(claim)
+        if (piece) {
+            piece.isBusy = true
+        }
+        try {
+            const answer = await ask(claim)
+            stopIfAborted(flight.signal)
+            flight.isReplaceable = isReplaceable
+            flight.accept()
+            const doesRepeat = await receive({
+                ...answer,
+                files,
+                folder: versionFolder(task),
+                ledger,
+                flight,
+                claim,
+                onVerified() {
+                    isTrusted = true
+                    checks.noteRepeated(piece, answer.overlap, { isCheckOnly: lengthOf(span) === 0 })
+                },
+                onDoubt: checks.doubt,
+                renewClaim: () => renewClaim(claim),
+            })
+            if (doesRepeat) {
+                stopIfAborted(flight.signal)
+                hasEnded = wanted.end === Infinity
+            } else {
+                await checks.noteMismatch(piece)
+            }
+        } finally {
+            if (claim.piece) {
+                claim.piece.isBusy = false
+            }
+            claims.delete(claim)
+        }
+    }
+
+    async function askAnother(claim) {
+        const answer = await askForRange({ files, link, habits, remote, claim, isDoubted: checks.isDoubted(claim.piece) })
+        isLinkReusable = true
+        if (lengthOf(claim) > 0) {
+            checks.noteAnotherReply()
+        }
+        stopEmptyClaims()
+        return answer
+    }
+
+    function stopEmptyClaims() {
+        for (const claim of claims) {
+            if (claim.wasCut && lengthOf(claim) === 0 && claim.flight.isReplaceable()) {
+                claim.flight.stop()
+            }
+        }
+    }
+
+    const offer = (span, prepare) => ({
+        host: link.host(),
+        // Until a second request has worked, the first cannot be held to a limit.
+        isUrgent: !isLinkReusable && claims.size === 1,
+        run(flight) {
+            prepare?.()
+            return carry(flight, span, askAnother)
+        },
+    })
+
+    function offerCheck() {
+        const piece = checks.next({ isLast: claims.size === 0 })
+        return piece && offer({ start: piece.end, end: piece.end, piece })
+    }
+
+    function offerHelp({ idleCount, pace }) {
+        const forecast = pace.forecast()
+        const cut = forecast && chooseCut([...claims], idleCount, forecast)
+        const makeCut = () => {
+            Object.assign(cut.claim, { end: cut.start, wasCut: true })
+            stopEmptyClaims()
+        }
+        return cut && offer({ start: cut.start, end: cut.claim.end }, makeCut)
+    }
+
+    return {
+        carryFirst(flight, start, answer) {
+            isTrusted = !answer.overlap
+            const span = ledger.findUnclaimed({ start, end: wanted.end }) ?? { start, end: start }
+            return carry(flight, span, () => answer)
+        },
+        next(outlook) {
+            if (!remote.acceptsRanges || (!isTrusted && claims.size > 0)) {
+                return null
+            }
+            laneCount = claims.size + outlook.idleCount
+            const gap = ledger.findUnclaimed(window)
+            return gap ? offer(gap) : offerCheck() || offerHelp(outlook)
+        },
+        isDone: () => hasEnded || (!ledger.findUnclaimed(window) && checks.areDone()),
+    }
+}
