@@ -1,0 +1,95 @@
+import { LIMIT } from '../constant.js'
+import { Failure } from '../failure.js'
+import { parsePortion } from '../input/portion.js'
+import { guessFile, probeFile, probeStream } from '../transfer/probe.js'
+import { createBreather } from '../util/abort.js'
+import { createId } from '../util/id.js'
+import { readDraft, readRequest } from './draft.js'
+import { FRESH_RUN } from './task.js'
+
+export function createAddActions({ core, tasks, secrets }) {
+    const { device } = core
+
+    async function createTask(draft, values) {
+        const id = createId(device.clock)
+        const file = draft.file ?? guessFile(values.request)
+        const folder = draft.folder ?? core.storage.defaultFolder()
+        return {
+            id,
+            ...(await secrets.save(id, values.request)),
+            fileName: values.fileName ?? file.fileName,
+            isNameGuessed: values.fileName === null,
+            folder: { ...folder },
+            volume: folder.volume,
+            totalBytes: file.totalBytes,
+            acceptsRanges: file.acceptsRanges,
+            portion: values.portion,
+            rangeStart: 0,
+            rangeEnd: null,
+            threads: values.threads,
+            isStream: file.isStream,
+            quality: draft.quality ?? null,
+            queueId: null,
+            labelId: draft.labelId ?? null,
+            expectedHash: values.expectedHash?.hash ?? null,
+            hashAlgo: values.expectedHash?.algorithm ?? null,
+            isPrivate: Boolean(draft.isPrivate),
+            createdAt: new Date(device.clock.now()).toISOString(),
+            ...FRESH_RUN,
+        }
+    }
+
+    /** Adds a task for each link, all with the other choices in `draft`. If one is invalid, none is added. */
+    async function addMany(urls, draft = {}) {
+        if (urls.length > LIMIT.links) {
+            throw new Failure('too-many-links', { limit: LIMIT.links })
+        }
+        const breathe = createBreather(device.clock)
+        const valuesList = []
+        for (const url of urls) {
+            valuesList.push(readDraft({ ...draft, url }, core.settings.saved.defaultThreads))
+            await breathe()
+        }
+        const added = []
+        for (const values of valuesList) {
+            added.push(await createTask(draft, values))
+            await breathe()
+        }
+        // Nothing is awaited between these, so the dispatcher never sees a task without its queue and schedule.
+        const ids = added.map(({ id }) => id)
+        added.forEach((task) => tasks.put(task.id, task))
+        core.queue.assign(ids, draft.queueId ?? null)
+        if (draft.isScheduled) {
+            ids.forEach((targetId) =>
+                core.schedule.save({ targetType: 'task', targetId, startAt: draft.startAt, labelId: draft.labelId }),
+            )
+        }
+        return ids
+    }
+
+    return {
+        addMany,
+        add: async (draft) => (await addMany([draft.url], draft))[0],
+        check: (draft) => void readDraft(draft, core.settings.saved.defaultThreads),
+        probe: async (draft, signal) => probeFile({ device, ...readRequest(draft), signal }),
+        probeStream: async (draft, signal) =>
+            probeStream({ device, ...readRequest(draft), signal, onBytes: core.quota.count }),
+
+        /** The listed task, for the same portion, of each link that has one. Private tasks are never given away. */
+        async findDuplicates(urls, draft = {}) {
+            const portion = JSON.stringify(draft.portion ? parsePortion(draft.portion) : null)
+            const listed = tasks.list().filter((task) => !task.isPrivate && JSON.stringify(task.portion) === portion)
+            const byLink = new Map(listed.map((task) => [task.linkHash ?? task.url, task]))
+            const breathe = createBreather(device.clock)
+            const duplicates = new Map()
+            for (const url of byLink.size > 0 ? urls : []) {
+                const task = byLink.get(await secrets.keyLink(readRequest({ url }).url))
+                if (task) {
+                    duplicates.set(url, task)
+                }
+                await breathe()
+            }
+            return duplicates
+        },
+    }
+}

@@ -1,0 +1,123 @@
+import { ref } from 'valtio/vanilla'
+import { toProblem } from '../failure.js'
+import { describeProblem } from '../locale/index.js'
+import { createConnectionBudget } from '../transfer/connection-budget.js'
+import { createLiveView } from '../transfer/index.js'
+import { createMeter } from '../transfer/meter.js'
+import { createEmitter } from '../util/emitter.js'
+import { sumOf } from '../util/list.js'
+import { createProgressGauge, measureTask } from './progress.js'
+import { runTask } from './task-run.js'
+import { sizeOf } from './task.js'
+
+const PROGRESS_INTERVAL_MS = 250
+
+function describeFailure(task, error) {
+    const problem = toProblem(error)
+    const sizeBytes = sizeOf(task)
+    if (problem.code === 'disk-full' && sizeBytes !== null) {
+        // A join needs room for one chunk more than the file, and a conversion for the file again.
+        const spareBytes = task.isStream ? sizeBytes : Math.ceil(sizeBytes / Math.max(1, task.chunks.length))
+        Object.assign(problem, {
+            code: 'needs-room',
+            details: { neededBytes: sizeBytes - task.downloadedBytes + spareBytes },
+        })
+    }
+    return {
+        state: 'failed',
+        pauseReason: null,
+        waitingFor: null,
+        error: problem,
+        errorMessage: describeProblem(problem).text,
+    }
+}
+
+/** Runs tasks' transfers. Only the dispatcher starts one. */
+export function createTaskRunner({ core, tasks, secrets }) {
+    const { clock } = core.device
+    const { progress, totals } = tasks.state
+    const budget = createConnectionBudget(clock)
+    const meter = createMeter({ clock, quota: core.quota, speedLimit: () => core.settings.saved.speedLimit })
+    const runs = new Map()
+    const lockCounts = new Map()
+    const reconnects = createEmitter()
+    const freed = createEmitter()
+
+    function publish(id, figures) {
+        if (figures) {
+            progress[id] = ref(figures)
+        } else {
+            delete progress[id]
+        }
+        totals.speed = sumOf(Object.values(progress), ({ speed }) => speed)
+    }
+
+    let cancelTick = null
+    function tick() {
+        runs.forEach(({ gauge }, id) => publish(id, gauge(tasks.get(id))))
+        cancelTick = clock.after(PROGRESS_INTERVAL_MS, tick)
+    }
+
+    async function run(id, options) {
+        const error = await runTask({ core, tasks, secrets }, id, options).catch((thrown) => thrown)
+        const hasFailed = error && !options.signal.aborted && tasks.get(id).state !== 'completed'
+        tasks.update(id, measureTask(tasks.get(id), options.live, { unfinishedState: hasFailed ? 'failed' : 'pending' }))
+        if (hasFailed) {
+            tasks.update(id, describeFailure(tasks.get(id), error))
+        }
+        runs.delete(id)
+        publish(id, null)
+        if (runs.size === 0) {
+            cancelTick()
+            cancelTick = null
+        }
+        freed.emit()
+    }
+
+    function start(id) {
+        if (runs.has(id) || lockCounts.get(id) > 0) {
+            return
+        }
+        tasks.update(id, { state: 'running', pauseReason: null, waitingFor: null })
+        const controller = new AbortController()
+        const options = {
+            budget,
+            reconnects,
+            account: meter.openAccount(),
+            live: createLiveView(),
+            threads: tasks.get(id).threads,
+        }
+        const gauge = createProgressGauge({ clock, ...options })
+        cancelTick ??= clock.after(PROGRESS_INTERVAL_MS, tick)
+        runs.set(id, { controller, gauge, ended: run(id, { ...options, signal: controller.signal }) })
+    }
+
+    /** Resolves once everything received is on disk. */
+    async function stop(id) {
+        runs.get(id)?.controller.abort()
+        await runs.get(id)?.ended
+    }
+
+    /** Runs `job` while nothing else touches the task's files. */
+    async function whileStopped(id, job) {
+        lockCounts.set(id, (lockCounts.get(id) ?? 0) + 1)
+        try {
+            await stop(id)
+            return tasks.get(id) && (await job(tasks.get(id)))
+        } finally {
+            lockCounts.set(id, lockCounts.get(id) - 1)
+            freed.emit()
+        }
+    }
+
+    return {
+        start,
+        stop,
+        whileStopped,
+        fail: (id, error) =>
+            whileStopped(id, (task) => task.state !== 'completed' && tasks.update(id, describeFailure(task, error))),
+        runningIds: () => [...runs.keys()],
+        reconnect: reconnects.emit,
+        onFreed: freed.subscribe,
+    }
+}

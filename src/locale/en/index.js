@@ -1,0 +1,3 @@
+import { problem } from './problem.js'
+
+export const strings = { problem }

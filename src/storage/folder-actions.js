@@ -1,0 +1,83 @@
+import { isRunning } from '../download/task.js'
+import { Failure } from '../failure.js'
+import { isOwnRef } from '../file/ref.js'
+import { APP_FOLDER, boxFolderOf } from './places.js'
+
+const REMEMBERED_PLACES = 8
+
+export function createFolderActions(core, { saved, state }) {
+    const { files, pickers, platform } = core.device
+    const isReachable = ({ ref }) => !state.unreachableRefs.includes(ref)
+    const exists = async ({ ref }) => isOwnRef(ref) || files.exists(ref).catch(() => false)
+
+    /** Gives the app's own folder, and raises the banner, if the picker is refused. */
+    async function pickFolder() {
+        const place = await pickers.folder()
+        state.isAccessDenied = place === null
+        if (place) {
+            saved.places = [place, ...saved.places.filter(({ ref }) => ref !== place.ref)].slice(0, REMEMBERED_PLACES)
+            state.unreachableRefs = state.unreachableRefs.filter((ref) => ref !== place.ref)
+        }
+        return { ...(place ?? APP_FOLDER) }
+    }
+
+    function defaultFolder() {
+        const chosen = core.settings.saved.defaultFolder
+        return { ...(chosen && isReachable(chosen) ? chosen : APP_FOLDER) }
+    }
+
+    return {
+        pickFolder,
+        defaultFolder,
+        // iOS forgets a picked folder when the app closes, and shows the app's own in Files.
+        canPickFolders: platform === 'android',
+
+        dismissBanner() {
+            state.isAccessDenied = false
+        },
+
+        /** File managers cannot see the app's folder and uninstalling erases it, so the first download offers a better one. */
+        shouldOfferFolder: () => platform === 'android' && !saved.hasOfferedFolder && !core.settings.saved.defaultFolder,
+
+        async answerFolderOffer(isAccepted) {
+            saved.hasOfferedFolder = true
+            core.settings.set('defaultFolder', isAccepted ? await pickFolder() : null)
+            return defaultFolder()
+        },
+
+        /** The place that a task's file goes to now. */
+        async resolveFolder(task) {
+            if (task.isPrivate) {
+                return boxFolderOf(task)
+            }
+            if (await exists(task.folder)) {
+                return task.folder
+            }
+            if (task.volume === 'sd') {
+                throw new Failure('storage-unavailable')
+            }
+            state.isAccessDenied = true
+            core.download.update(task.id, { folder: APP_FOLDER })
+            return APP_FOLDER
+        },
+
+        /** Nothing reports a card being taken out or access being revoked, so the places are looked at again. */
+        async refresh() {
+            const places = [...saved.places]
+            const found = await Promise.all(places.map(exists))
+            const lost = places.filter((_, index) => !found[index])
+            const defaultRef = core.settings.saved.defaultFolder?.ref
+            state.isAccessDenied ||= lost.some(
+                (place) => place.ref === defaultRef && place.volume !== 'sd' && isReachable(place),
+            )
+            if (lost.map(({ ref }) => ref).join() !== state.unreachableRefs.join()) {
+                state.unreachableRefs = lost.map(({ ref }) => ref)
+            }
+            const isStranded = (task) =>
+                isRunning(task) && task.volume === 'sd' && !task.isPrivate && !isReachable(task.folder)
+            for (const { id } of lost.length > 0 ? core.download.list().filter(isStranded) : []) {
+                await core.download.runner.fail(id, new Failure('storage-unavailable'))
+            }
+        },
+    }
+}
