@@ -40,9 +40,9 @@ async function toReply(message, { method, asSent, signal }) {
         body = (await import('node:zlib'))[decoder]()
         message.on('error', (error) => body.destroy(error)).pipe(body)
     }
-    const headers = Object.fromEntries(
-        Object.entries(message.headers).map(([name, value]) => [name, [value].flat().join(', ')]),
-    )
+    // Android reads headers as UTF-8, and Node as Latin-1.
+    const decode = (value) => Buffer.from([value].flat().join(', '), 'latin1').toString()
+    const headers = Object.fromEntries(Object.entries(message.headers).map(([name, value]) => [name, decode(value)]))
     return { status: message.statusCode, headers, isDecoded: Boolean(decoder), read: readEagerly(body, signal) }
 }
 
