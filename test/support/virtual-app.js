@@ -1,0 +1,23 @@
+import { isUnfinished } from '../../src/download/task.js'
+import { createVirtualServer } from '../server/virtual-server.js'
+import { openApp } from './app.js'
+import { createVirtualClock } from './virtual-clock.js'
+
+const LONGEST_WAIT_MS = 30 * 60_000
+
+/** The core and a modelled server on a virtual clock, for behaviour that is about time. Files are still real. */
+export async function openVirtualApp(t, { handle, shape, startsAt, ...options }) {
+    const clock = createVirtualClock(startsAt)
+    const server = createVirtualServer({ clock, handle, shape })
+    const app = await clock.finish(openApp(t, { ...options, parts: { ...options.parts, clock, http: server.http } }))
+    return Object.assign(app, {
+        clock,
+        server,
+        add: (name, draft) => clock.finish(app.download.add({ url: `${server.origin}/${name}`, ...draft })),
+        runUntil: (isTrue) => clock.runUntil(isTrue, LONGEST_WAIT_MS),
+        async finish(id) {
+            await app.runUntil(() => !isUnfinished(app.download.get(id)) && !app.download.runner.runningIds().includes(id))
+            return app.download.get(id)
+        },
+    })
+}
