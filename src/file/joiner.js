@@ -1,10 +1,10 @@
-import { MIB } from '../constant.js'
+import { KIB, MIB } from '../constant.js'
 import { Failure } from '../failure.js'
 import { createBreather } from '../util/abort.js'
 import { isOwnRef } from './ref.js'
 import { byStart, findGaps, lengthOf } from './spans.js'
 
-const OWN_BLOCK_BYTES = MIB
+export const OWN_BLOCK_BYTES = 256 * KIB
 // Each call on a picked folder costs several round trips to its provider.
 export const PICKED_BLOCK_BYTES = 4 * MIB
 

@@ -49,7 +49,7 @@ export async function fetchFile(transfer) {
     async function attempt() {
         try {
             const work = createFileWork(transfer, { link, habits, onChanged })
-            await runConnections(transfer, { threads: transfer.threads, work })
+            await runConnections(transfer, { threads: transfer.threads, work }).finally(work.settle)
         } catch (error) {
             if (error.code !== 'bytes-differ') {
                 throw error

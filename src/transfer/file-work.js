@@ -6,6 +6,7 @@ import { isPlaylist } from './content.js'
 import { openWindow } from './destination.js'
 import { sendFirstRequest } from './first-request.js'
 import { OVERLAP_BYTES, readOverlap } from './overlap.js'
+import { ROUND_TRIPS_TO_CONNECT } from './pace.js'
 import { loadPieces } from './pieces.js'
 import { createRangeWork } from './range-work.js'
 import { isSameVersion } from './reply.js'
@@ -26,7 +27,7 @@ async function findResumePoint(files, task, pieces) {
 
 /** One attempt at a file, as work for the scheduler: a first request, and then the ranges that its reply allows. */
 export function createFileWork(transfer, { link, habits, onChanged }) {
-    const { files } = transfer.device
+    const { files, clock } = transfer.device
     let ranges = null
     let isOpening = false
     let isStream = false
@@ -80,7 +81,8 @@ export function createFileWork(transfer, { link, habits, onChanged }) {
             }
             const { pieces, window } = await openWindow(transfer, isKept ? held : [])
             transfer.live.pieces = pieces
-            ranges = createRangeWork(transfer, { link, habits, pieces, window })
+            const roundTripMs = (clock.elapsed() - flight.startedAt) / ROUND_TRIPS_TO_CONNECT
+            ranges = createRangeWork(transfer, { link, habits, pieces, window, roundTripMs })
             await ranges.carryFirst(flight, isKept ? start : rangeStart, { ...answer, overlap: isKept ? overlap : null })
         } finally {
             answer.reply.close()
@@ -97,6 +99,7 @@ export function createFileWork(transfer, { link, habits, onChanged }) {
 
     return {
         next: (outlook) => (ranges ? ranges.next(outlook) : !isOpening && !isStream && firstJob()),
+        settle: () => ranges?.settle(),
         isDone: () => isStream || Boolean(ranges?.isDone()),
     }
 }

@@ -25,7 +25,9 @@ export function chooseCut(claims, idleCount, { helperRate, startSeconds, rateOf,
         (sumOf(workers, ({ rate }) => rate) + helperCount * helperRate)
     const pairedBytes = helperRate * (secondsTogether([last], 1) - startSeconds)
     const sharedBytes = helperRate * Math.max(startSeconds, secondsTogether(estimates, idleCount) - startSeconds)
-    const fairBytes = Math.round(Math.min(pairedBytes, Math.max(sharedBytes, helperRate * 2 * SMALLEST_SAVING_SECONDS)))
+    const fairBytes = Math.round(
+        Math.min(last.bytes, pairedBytes, Math.max(sharedBytes, helperRate * 2 * SMALLEST_SAVING_SECONDS)),
+    )
     const isHopeless = last.rate < helperRate / 4 && last.bytes - fairBytes < SMALLEST_CUT_BYTES
     const takenBytes = isHopeless ? last.bytes : fairBytes
     // Cutting a request short wastes what is already on its way, so a small saving is not worth it.
@@ -41,23 +43,30 @@ export function chooseCut(claims, idleCount, { helperRate, startSeconds, rateOf,
  */
 export function createLedger({ chunks, pieces }) {
     const claims = new Set()
-    const withinChunk = ({ start, end }) => ({
-        start,
-        end: Math.min(end, chunks.find((chunk) => chunk.end > start)?.end ?? end),
-    })
+
+    /** The first bytes of `span` that nobody holds or has claimed, up to the end of their chunk. */
+    function findUnclaimed(span, setAside = []) {
+        const [gap] = findGaps(span, [...pieces, ...claims, ...setAside])
+        const chunk = gap && chunks.find(({ end }) => end > gap.start)
+        return gap ? { start: gap.start, end: Math.min(gap.end, chunk?.end ?? Infinity) } : null
+    }
+
+    /** As `findUnclaimed`, but the chunks' tails come last, a step at a time. */
+    function findWithTailsLast(span, { tailBytes, stepBytes }) {
+        const body = findUnclaimed(
+            span,
+            chunks.map(({ end }) => ({ start: end - tailBytes, end })),
+        )
+        const tail = body ? null : findUnclaimed(span)
+        return body ?? (tail && { start: tail.start, end: Math.min(tail.end, tail.start + stepBytes) })
+    }
 
     return {
         pieces,
         claims,
-
-        /** The first bytes of `span` that nobody holds or has claimed, up to the end of their chunk. */
-        findUnclaimed(span) {
-            const [gap] = findGaps(span, [...pieces, ...claims])
-            return gap ? withinChunk(gap) : null
-        },
-
+        findUnclaimed,
+        findNext: (span, tails) => (tails ? findWithTailsLast(span, tails) : findUnclaimed(span)),
         pieceEndingAt: (position) => pieces.find((piece) => piece.end === position && !piece.isBusy),
-
         pieceHolding: (position) => pieces.find((piece) => piece.start <= position && position < piece.end),
     }
 }

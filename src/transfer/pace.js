@@ -5,10 +5,18 @@ const REMEMBERED = 16
 const SHORTEST_WINDOW_MS = 200
 const LONGEST_WINDOW_MS = 8 * SECOND_MS
 // Bytes arrive in bursts, so a window must be long enough for a healthy connection to bring several.
-const TELLING_BYTES = 48 * KIB
+const TELLING_BYTES = 32 * KIB
 const LAGGING_SHARE = 0.25
-const SHORTEST_TRIAL_MS = 300
 const SHORTEST_ANSWER_WAIT_MS = SECOND_MS
+const FIRST_TCP_WINDOW_BYTES = 14 * KIB
+
+export const ROUND_TRIPS_TO_CONNECT = 3
+
+/** How long a healthy new connection needs to reach `rate`, as TCP doubles its speed each round trip. */
+function rampUpMs(flight, rate) {
+    const roundTripMs = (flight.acceptedAt - flight.startedAt) / ROUND_TRIPS_TO_CONNECT
+    return roundTripMs * (1 + Math.log2(1 + (rate * roundTripMs) / SECOND_MS / FIRST_TCP_WINDOW_BYTES))
+}
 
 function remember(list, value) {
     if (list.push(value) > REMEMBERED) {
@@ -19,7 +27,10 @@ function remember(list, value) {
 /** What is normal for one transfer's connections. A connection is judged against its siblings, never a fixed speed. */
 export function createPace(clock, flights) {
     const answerTimes = []
-    const finishedRates = []
+    const finished = []
+    let firstAnswerMs
+    // A request that is read to its end leaves its connection open for the next.
+    let spareConnections = 0
 
     const windowFor = (rate) => clamp((TELLING_BYTES / rate) * SECOND_MS, SHORTEST_WINDOW_MS, LONGEST_WINDOW_MS)
     const liveRates = (windowMs, now) =>
@@ -30,41 +41,58 @@ export function createPace(clock, flights) {
     function forecast() {
         const now = clock.elapsed()
         const measured = [...flights].filter((flight) => flight.rateOver(SHORTEST_WINDOW_MS, now) !== null)
-        const helperRate = quantile([...finishedRates, ...measured.map((flight) => averageRate(flight, now))], 0.5)
+        const helperRate = quantile(
+            [...finished.map(({ rate }) => rate), ...measured.map((flight) => averageRate(flight, now))],
+            0.5,
+        )
         if (!helperRate) {
             return null
         }
-        const startSeconds = quantile(answerTimes, 0.25) / SECOND_MS
+        const roundTripMs = Math.min(quantile(answerTimes, 0.25), firstAnswerMs / ROUND_TRIPS_TO_CONNECT)
+        const startSeconds = (roundTripMs * (spareConnections > 0 ? 1 : ROUND_TRIPS_TO_CONNECT)) / SECOND_MS
+        const answerMs = quantile(answerTimes, 0.5)
         return {
             helperRate,
             startSeconds,
             rateOf: (flight) => flight.rateOver(windowFor(helperRate), now) ?? helperRate,
             waitOf: (flight) =>
-                flight.acceptedAt === null ? Math.max(0, startSeconds - (now - flight.startedAt) / SECOND_MS) : 0,
+                flight.acceptedAt === null ? clamp((flight.startedAt + answerMs - now) / SECOND_MS, 0, startSeconds) : 0,
         }
     }
 
     /** Flights far behind the others. When all are slow or silent the link is the cause, and there are none. */
     function findLaggards() {
         const now = clock.elapsed()
-        const slowAnswerMs = quantile(answerTimes, 0.75) ?? 0
-        // A new connection needs a few round trips to get up to speed.
-        const trialMs = Math.max(SHORTEST_TRIAL_MS, 2 * slowAnswerMs)
-        const goodRate = quantile(liveRates(SHORTEST_TRIAL_MS, now), 0.75)
-        if (!goodRate) {
-            return []
+        // Waiting for as long as a replacement would take never costs more than twice the best choice.
+        const patienceMs = Math.max(SHORTEST_WINDOW_MS, quantile(answerTimes, 0.75) ?? 0)
+        const justFinished = finished.filter(({ at }) => now - at <= patienceMs).map(({ rate }) => rate)
+        const goodRate = quantile([...liveRates(patienceMs, now), ...justFinished], 0.75)
+
+        function isLaggard(flight) {
+            if (flight.acceptedAt === null) {
+                return now - flight.startedAt > Math.max(SHORTEST_ANSWER_WAIT_MS, 4 * Math.max(...answerTimes))
+            }
+            const rate = flight.rateOver(Math.max(patienceMs, windowFor(goodRate)), now)
+            return rate !== null && rate < goodRate * LAGGING_SHARE && now - flight.acceptedAt >= rampUpMs(flight, goodRate)
         }
-        return [...flights].filter((flight) =>
-            flight.acceptedAt === null
-                ? now - flight.startedAt > Math.max(SHORTEST_ANSWER_WAIT_MS, 4 * Math.max(...answerTimes))
-                : (flight.rateOver(Math.max(trialMs, windowFor(goodRate)), now) ?? goodRate) < goodRate * LAGGING_SHARE,
-        )
+        return goodRate ? [...flights].filter(isLaggard) : []
     }
 
     return {
         forecast,
         findLaggards,
-        noteAccepted: (flight) => remember(answerTimes, flight.acceptedAt - flight.startedAt),
-        noteFinished: (flight) => flight.hasNewBytes && remember(finishedRates, averageRate(flight, clock.elapsed())),
+        noteAccepted(flight) {
+            remember(answerTimes, flight.acceptedAt - flight.startedAt)
+            firstAnswerMs ??= answerTimes[0]
+        },
+        noteStarted() {
+            spareConnections = Math.max(0, spareConnections - 1)
+        },
+        noteFinished(flight) {
+            spareConnections++
+            if (flight.hasNewBytes) {
+                remember(finished, { at: clock.elapsed(), rate: averageRate(flight, clock.elapsed()) })
+            }
+        },
     }
 }

@@ -1,11 +1,8 @@
-import { KIB } from '../constant.js'
-import { appendChecked, PICKED_BLOCK_BYTES } from '../file/joiner.js'
+import { appendChecked, OWN_BLOCK_BYTES, PICKED_BLOCK_BYTES } from '../file/joiner.js'
 import { isOwnRef, PRIVATE_ROOT } from '../file/ref.js'
 
 // A piece is a temp file that only grows, named by its first byte: `{ ref, start, end }`. Progress is the length of these
 // files, so no saved counter can be ahead of the disk.
-
-const WRITE_BYTES = 256 * KIB
 
 export const PIECES_FOLDER = `${PRIVATE_ROOT}/pieces`
 
@@ -38,7 +35,7 @@ export async function loadPieces(files, task) {
  * a failed write, so the file is always a true prefix.
  */
 export function createAppender({ files, opening, isPicked = false, sizeBytes = 0, onError }) {
-    const blockBytes = isPicked ? PICKED_BLOCK_BYTES : WRITE_BYTES
+    const blockBytes = isPicked ? PICKED_BLOCK_BYTES : OWN_BLOCK_BYTES
     let writing = opening
     let block = null
     let spareBlock = null

@@ -1,12 +1,15 @@
 import { KIB, MIB } from '../constant.js'
+import { isOwnRef } from '../file/ref.js'
 import { lengthOf } from '../file/spans.js'
 import { stopIfAborted } from '../util/abort.js'
 import { createChecks } from './checks.js'
 import { planChunks, wantedSpan } from './chunk-plan.js'
+import { createEarlyJoin, planTails } from './early-join.js'
 import { chooseCut, createLedger } from './ledger.js'
 import { versionFolder } from './pieces.js'
 import { askForRange } from './range-request.js'
 import { receive } from './receiver.js'
+import { hasStrongValidator } from './reply.js'
 
 // A reply that JavaScript cannot keep up with piles up in the phone's memory, so a task asks for only this much at once.
 const OUTSTANDING_BYTES = 128 * MIB
@@ -16,15 +19,24 @@ const LARGEST_REQUEST_BYTES = 32 * MIB
  * The scheduler's jobs for the bytes in `window` of a file whose first reply is in: fetching what nobody has, helping
  * whoever is last, and checking held bytes against the server.
  */
-export function createRangeWork(transfer, { link, habits, pieces, window }) {
+export function createRangeWork(transfer, { link, habits, pieces, window, roundTripMs }) {
     const { files } = transfer.device
     const task = transfer.task()
     const { remote } = task
     const { threads } = transfer
     const wanted = wantedSpan(task)
-    const ledger = createLedger({ chunks: planChunks(window, threads), pieces })
+    const chunks = planChunks(window, threads)
+    const ledger = createLedger({ chunks, pieces })
     const { claims } = ledger
     const checks = createChecks(transfer, ledger)
+    // In a picked folder the file would bear its final name for longer, and with no validator it may yet prove stale.
+    const joinsEarly = isOwnRef(transfer.folder.ref) && hasStrongValidator(remote)
+    const tails = joinsEarly ? planTails(chunks, roundTripMs) : null
+    const earlyJoin = createEarlyJoin(transfer, {
+        ledger,
+        start: wanted.start,
+        isAllowed: () => joinsEarly && isTrusted && checks.areDone(),
+    })
     let isTrusted = false
     let isLinkReusable = false
     let hasEnded = false
@@ -67,7 +79,7 @@ export function createRangeWork(transfer, { link, habits, pieces, window }) {
     /** Claims `span` for the flight, and stores the reply that `ask(claim)` gets for it. */
     async function carry(flight, span, ask) {
         const { piece = ledger.pieceEndingAt(span.start) } = span
-        const reservedBytes = flight.reserve(Math.min(lengthOf(span), requestBytes()))
+        const reservedBytes = flight.reserve(lengthOf(span) <= 1.5 * requestBytes() ? lengthOf(span) : requestBytes())
         const claim = { ...span, flight, piece, reservedEnd: span.start + (reservedBytes || Math.min(lengthOf(span), KIB)) }
         claims.add(claim)
         if (piece) {
@@ -78,6 +90,7 @@ export function createRangeWork(transfer, { link, habits, pieces, window }) {
             stopIfAborted(flight.signal)
             flight.isReplaceable = isReplaceable
             flight.accept()
+            earlyJoin.advance()
             const doesRepeat = await receive({
                 ...answer,
                 files,
@@ -152,7 +165,10 @@ export function createRangeWork(transfer, { link, habits, pieces, window }) {
     return {
         carryFirst(flight, start, answer) {
             isTrusted = !answer.overlap
-            const span = ledger.findUnclaimed({ start, end: wanted.end }) ?? { start, end: start }
+            const span = ledger.findNext({ start, end: wanted.end }, start === wanted.start ? tails : null) ?? {
+                start,
+                end: start,
+            }
             return carry(flight, span, () => answer)
         },
         next(outlook) {
@@ -160,9 +176,14 @@ export function createRangeWork(transfer, { link, habits, pieces, window }) {
                 return null
             }
             laneCount = claims.size + outlook.idleCount
-            const gap = ledger.findUnclaimed(window)
+            // A few connections go through the chunks in file order as it is.
+            const gap = ledger.findNext(window, laneCount > chunks.length / 2 ? tails : null)
+            if (!gap) {
+                earlyJoin.advance()
+            }
             return gap ? offer(gap) : offerCheck() || offerHelp(outlook)
         },
+        settle: earlyJoin.settle,
         isDone: () => hasEnded || (!ledger.findUnclaimed(window) && checks.areDone()),
     }
 }

@@ -84,6 +84,7 @@ export function runConnections({ device: { clock }, budget, account, signal, liv
             },
         })
         flights.add(flight)
+        pace.noteStarted()
         try {
             await job.run(flight)
             pace.noteFinished(flight)
