@@ -1,7 +1,10 @@
 import { proxy } from 'valtio/vanilla'
+import { createBackground } from './background/index.js'
+import { createBrowser } from './browser/index.js'
 import { startDispatcher } from './dispatch/dispatcher.js'
 import { createDownloads } from './download/index.js'
 import { createLabels } from './label/index.js'
+import { createPrivateBox } from './private-box/index.js'
 import { createQueues } from './queue/index.js'
 import { createQuota } from './quota/index.js'
 import { createSchedules } from './schedule/index.js'
@@ -10,6 +13,7 @@ import { createSettings } from './settings/index.js'
 import { createStorage } from './storage/index.js'
 import { loadStore } from './store/load.js'
 import { createSaver } from './store/saver.js'
+import { createTools } from './tool/index.js'
 
 // In the order they start. A feature's `saved` state is stored under its name here, so a name is part of the stored format.
 const FEATURES = {
@@ -21,6 +25,10 @@ const FEATURES = {
     storage: createStorage,
     queue: createQueues,
     schedule: createSchedules,
+    privateBox: createPrivateBox,
+    tool: createTools,
+    browser: createBrowser,
+    background: createBackground,
 }
 
 /** Loads what is stored, wires the features together and starts downloading. It needs no screen. */

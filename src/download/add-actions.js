@@ -70,6 +70,15 @@ export function createAddActions({ core, tasks, secrets }) {
     return {
         addMany,
         add: async (draft) => (await addMany([draft.url], draft))[0],
+
+        /** Lists a finished file whose record was lost. Its link is not known. */
+        async adoptFile({ ref, name }, fields) {
+            const task = await createTask({}, { request: { url: 'about:blank' }, fileName: name, threads: 1, portion: null })
+            const sizeBytes = await device.files.size(ref)
+            const finished = { state: 'completed', storagePath: ref, completedAt: task.createdAt }
+            tasks.put(fields.id, { ...task, ...finished, totalBytes: sizeBytes, downloadedBytes: sizeBytes, ...fields })
+        },
+
         check: (draft) => void readDraft(draft, core.settings.saved.defaultThreads),
         probe: async (draft, signal) => probeFile({ device, ...readRequest(draft), signal }),
         probeStream: async (draft, signal) =>

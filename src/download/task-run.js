@@ -1,4 +1,3 @@
-import { Failure } from '../failure.js'
 import { runTransfer } from '../transfer/index.js'
 import { taskFolder } from '../transfer/pieces.js'
 import { unlessAborted } from '../util/abort.js'

@@ -6,6 +6,7 @@ import { createLiveView } from '../transfer/index.js'
 import { createMeter } from '../transfer/meter.js'
 import { createEmitter } from '../util/emitter.js'
 import { sumOf } from '../util/list.js'
+import { repeatEvery } from '../util/repeat.js'
 import { createProgressGauge, measureTask } from './progress.js'
 import { runTask } from './task-run.js'
 import { sizeOf } from './task.js'
@@ -42,6 +43,8 @@ export function createTaskRunner({ core, tasks, secrets }) {
     const lockCounts = new Map()
     const reconnects = createEmitter()
     const freed = createEmitter()
+    const becameBusy = createEmitter()
+    let stopTicking
 
     function publish(id, figures) {
         if (figures) {
@@ -52,11 +55,7 @@ export function createTaskRunner({ core, tasks, secrets }) {
         totals.speed = sumOf(Object.values(progress), ({ speed }) => speed)
     }
 
-    let cancelTick = null
-    function tick() {
-        runs.forEach(({ gauge }, id) => publish(id, gauge(tasks.get(id))))
-        cancelTick = clock.after(PROGRESS_INTERVAL_MS, tick)
-    }
+    const tick = () => runs.forEach(({ gauge }, id) => publish(id, gauge(tasks.get(id))))
 
     async function run(id, options) {
         const error = await runTask({ core, tasks, secrets }, id, options).catch((thrown) => thrown)
@@ -68,8 +67,7 @@ export function createTaskRunner({ core, tasks, secrets }) {
         runs.delete(id)
         publish(id, null)
         if (runs.size === 0) {
-            cancelTick()
-            cancelTick = null
+            stopTicking()
         }
         freed.emit()
     }
@@ -88,7 +86,10 @@ export function createTaskRunner({ core, tasks, secrets }) {
             threads: tasks.get(id).threads,
         }
         const gauge = createProgressGauge({ clock, ...options })
-        cancelTick ??= clock.after(PROGRESS_INTERVAL_MS, tick)
+        if (runs.size === 0) {
+            stopTicking = repeatEvery(clock, PROGRESS_INTERVAL_MS, tick)
+            becameBusy.emit()
+        }
         runs.set(id, { controller, gauge, ended: run(id, { ...options, signal: controller.signal }) })
     }
 
@@ -118,6 +119,7 @@ export function createTaskRunner({ core, tasks, secrets }) {
             whileStopped(id, (task) => task.state !== 'completed' && tasks.update(id, describeFailure(task, error))),
         runningIds: () => [...runs.keys()],
         reconnect: reconnects.emit,
+        onBusy: becameBusy.subscribe,
         onFreed: freed.subscribe,
     }
 }

@@ -39,8 +39,11 @@ export function createSensors(core, { tasks }) {
 
     const readNetwork = () => network.read().catch(() => state.network)
 
+    const refresh = () => Promise.all([readBattery(), readNetwork().then(noteNetwork)])
+
     return {
         state,
+        refresh,
         async start() {
             state.network = await readNetwork()
             await readBattery()
@@ -48,7 +51,7 @@ export function createSensors(core, { tasks }) {
                 battery.subscribe(readBattery),
                 network.subscribe(noteNetwork),
                 subscribe(core.settings.saved, readBattery),
-                repeatEvery(clock, POLL_MS, () => Promise.all([readBattery(), readNetwork().then(noteNetwork)])),
+                repeatEvery(clock, POLL_MS, refresh),
                 () => cancelGoingOffline?.(),
             )
         },

@@ -32,6 +32,8 @@ export const problem = {
     'quota-zero': ['A quota of nothing would stop every download.', 'Leave it empty for no limit.'],
     'speed-too-low': ['The lowest limit is {{limitBytes, bytes}}/s.', 'Leave it empty for no limit.'],
     'search-address': ['The address has no place for the words.', 'Put %s where they go.'],
+    'too-many-tabs': ['{{limit}} tabs are open.', 'Close one first.'],
+    'too-many-bookmarks': ['There are already {{limit}} bookmarks.', 'Remove one first.'],
     'search-not-set': ['That is not an address, and no search address is set.'],
 
     'portion-order': ['The start must be less than the end.'],
@@ -107,6 +109,15 @@ export const problem = {
     'parts-elsewhere': ['{{name}} is not in that folder.', 'Pick the folder that holds the parts.'],
     'parts-missing': ['Missing {{names}}.', 'Every part must be in the folder before they can be joined.'],
     'parts-too-few': ['There is only one part.', 'A join needs at least two.'],
+    'parts-repeated': ['{{name}} has the same number as another part.', 'Move one of them out of the folder.'],
+    'parts-may-continue': [
+        'The last part is as large as the first, so more may follow it.',
+        'Check that you have them all.',
+    ],
+    'part-short': ['{{name}} is smaller than the first part.', 'It may be incomplete.'],
+    'portions-misplaced': ['{{name}} is not in its place.', 'Drag the files into order.'],
+    'portions-overlap': ['{{name}} overlaps an earlier piece by {{sharedBytes, bytes}}.', 'Those bytes are taken once.'],
+    'portions-partial': ['Bytes {{from, number}} to {{to, number}} are not here.', 'The result will be a larger portion.'],
     'portions-gap': ['Bytes {{from, number}} to {{to, number}} are missing.', 'Download that portion and add it.'],
     'portions-mixed': ['{{name}} is a piece of a different file.', 'Remove it from the list.'],
     'portions-cut': ['{{name}} is not the size that its name says.', 'Copy or download it again.'],
@@ -117,6 +128,7 @@ export const problem = {
     'pin-wrong': ['Wrong PIN.', '{{left}} tries left before a 5-minute lock.'],
     'pin-last-try': ['Wrong PIN.', '1 try left before a 5-minute lock.'],
     'box-locked-out': ['Too many wrong PINs.', 'The box is locked for 5 minutes.'],
+    'biometric-refused': ['Not recognised.', 'Enter your PIN.'],
     'box-locked': ['The Private Box is locked.', 'Unlock it first.'],
     'public-copy-left': [
         'The file is in the Private Box, but its public copy could not be removed.',
