@@ -37,7 +37,7 @@ export async function startCore(device) {
     const health = proxy({ lostRecords: loaded.lostCount, isSavingBlocked: false })
     const onResult = (error) => (health.isSavingBlocked = error !== null)
     const saver = createSaver({ device, unreadKeys: loaded.unreadKeys, onResult })
-    const core = { device, health, save: saver.save }
+    const core = { device, health, save: saver.save, dismissLostRecords: () => void (health.lostRecords = 0) }
 
     for (const [name, create] of Object.entries(FEATURES)) {
         core[name] = create(core, loaded)

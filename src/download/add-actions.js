@@ -1,6 +1,5 @@
 import { LIMIT } from '../constant.js'
 import { Failure } from '../failure.js'
-import { parsePortion } from '../input/portion.js'
 import { guessFile, probeFile, probeStream } from '../transfer/probe.js'
 import { createBreather } from '../util/abort.js'
 import { createId } from '../util/id.js'
@@ -10,8 +9,7 @@ import { FRESH_RUN } from './task.js'
 export function createAddActions({ core, tasks, secrets }) {
     const { device } = core
 
-    async function createTask(draft, values) {
-        const id = createId(device.clock)
+    async function createTask(draft, values, id = createId(device.clock)) {
         const file = draft.file ?? guessFile(values.request)
         const folder = draft.folder ?? core.storage.defaultFolder()
         return {
@@ -40,20 +38,27 @@ export function createAddActions({ core, tasks, secrets }) {
     }
 
     /** Adds a task for each link, all with the other choices in `draft`. If one is invalid, none is added. */
-    async function addMany(urls, draft = {}) {
+    async function addMany(urls, draft = {}, { signal, onProgress } = {}) {
         if (urls.length > LIMIT.links) {
             throw new Failure('too-many-links', { limit: LIMIT.links })
         }
-        const breathe = createBreather(device.clock)
+        const breathe = createBreather(device.clock, signal)
         const valuesList = []
         for (const url of urls) {
             valuesList.push(readDraft({ ...draft, url }, core.settings.saved.defaultThreads))
+            onProgress?.(valuesList.length / urls.length / 2)
             await breathe()
         }
         const added = []
-        for (const values of valuesList) {
-            added.push(await createTask(draft, values))
-            await breathe()
+        try {
+            for (const values of valuesList) {
+                added.push(await createTask(draft, values))
+                onProgress?.((1 + added.length / urls.length) / 2)
+                await breathe()
+            }
+        } catch (error) {
+            await Promise.all(added.map(secrets.remove))
+            throw error
         }
         // Nothing is awaited between these, so the dispatcher never sees a task without its queue and schedule.
         const ids = added.map(({ id }) => id)
@@ -71,34 +76,27 @@ export function createAddActions({ core, tasks, secrets }) {
         addMany,
         add: async (draft) => (await addMany([draft.url], draft))[0],
 
-        /** Lists a finished file whose record was lost. Its link is not known. */
-        async adoptFile({ ref, name }, fields) {
-            const task = await createTask({}, { request: { url: 'about:blank' }, fileName: name, threads: 1, portion: null })
-            const sizeBytes = await device.files.size(ref)
-            const finished = { state: 'completed', storagePath: ref, completedAt: task.createdAt }
-            tasks.put(fields.id, { ...task, ...finished, totalBytes: sizeBytes, downloadedBytes: sizeBytes, ...fields })
+        /** Lists a finished file that has no link: one that was joined, or whose record was lost. */
+        async adoptFile({ ref, name }, { id, ...draft }) {
+            const downloadedBytes = await device.files.size(ref)
+            const file = { totalBytes: downloadedBytes, acceptsRanges: false, isStream: false }
+            const task = await createTask(
+                { ...draft, file },
+                { request: { url: '' }, fileName: name, threads: 1, portion: null },
+                id,
+            )
+            tasks.put(task.id, {
+                ...task,
+                state: 'completed',
+                storagePath: ref,
+                downloadedBytes,
+                completedAt: task.createdAt,
+            })
         },
 
         check: (draft) => void readDraft(draft, core.settings.saved.defaultThreads),
         probe: async (draft, signal) => probeFile({ device, ...readRequest(draft), signal }),
         probeStream: async (draft, signal) =>
             probeStream({ device, ...readRequest(draft), signal, onBytes: core.quota.count }),
-
-        /** The listed task, for the same portion, of each link that has one. Private tasks are never given away. */
-        async findDuplicates(urls, draft = {}) {
-            const portion = JSON.stringify(draft.portion ? parsePortion(draft.portion) : null)
-            const listed = tasks.list().filter((task) => !task.isPrivate && JSON.stringify(task.portion) === portion)
-            const byLink = new Map(listed.map((task) => [task.linkHash ?? task.url, task]))
-            const breathe = createBreather(device.clock)
-            const duplicates = new Map()
-            for (const url of byLink.size > 0 ? urls : []) {
-                const task = byLink.get(await secrets.keyLink(readRequest({ url }).url))
-                if (task) {
-                    duplicates.set(url, task)
-                }
-                await breathe()
-            }
-            return duplicates
-        },
     }
 }

@@ -27,8 +27,24 @@ export function createDownloadActions({ core, tasks, secrets, runner }) {
         }
     }
 
+    /** Sends an unfinished task somewhere else. What it had written to the old folder comes along. */
+    const redirect = (id, fields) =>
+        runner.whileStopped(id, async () => {
+            await tasks.commit(id, fields)
+            if (tasks.get(id).output?.ref) {
+                const folder = await core.storage.resolveFolder(tasks.get(id))
+                await recallOutput({
+                    device,
+                    folder,
+                    task: () => tasks.get(id),
+                    commit: (changed) => tasks.commit(id, changed),
+                })
+            }
+        })
+
     return {
         verify,
+        redirect,
         loadRequest: (id) => secrets.load(tasks.get(id)),
 
         async pause(ids) {
@@ -56,16 +72,7 @@ export function createDownloadActions({ core, tasks, secrets, runner }) {
             })
         },
 
-        /** Sends an unfinished task somewhere else. What it had written to the old folder comes along. */
-        redirect: (id, fields) =>
-            runner.whileStopped(id, async () => {
-                const commit = (changed) => Promise.resolve(tasks.update(id, changed)).then(core.save)
-                await commit(fields)
-                if (tasks.get(id).output?.ref) {
-                    const folder = await core.storage.resolveFolder(tasks.get(id))
-                    await recallOutput({ device, folder, task: () => tasks.get(id), commit })
-                }
-            }),
+        setFolder: (id, folder) => redirect(id, { folder: { ...folder }, volume: folder.volume }),
 
         /** Starts from the first byte. A file that the task had finished stays until the new one is whole. */
         redownload: (id) =>
@@ -76,14 +83,14 @@ export function createDownloadActions({ core, tasks, secrets, runner }) {
 
         /** The transfer carries on from the new link only if it proves to be the same file, and otherwise fails with the bytes kept. */
         async renewLink(id, draft) {
-            const { url, context } = readRequest(draft)
+            const old = await secrets.load(tasks.get(id)).catch(() => ({}))
+            const { url, context } = readRequest({ ...draft, url: draft.url?.trim() || old.url })
+            const keptContext = !context || context.origin === old.context?.origin ? old.context : null
             await runner.whileStopped(id, async (task) => {
-                const old = await secrets.load(task).catch(() => ({}))
-                tasks.update(id, { isLinkOnTrial: task.isLinkOnTrial || url !== old.url })
-                await core.save()
+                await tasks.commit(id, { isLinkOnTrial: task.isLinkOnTrial || url !== old.url })
                 const link = await secrets.save(id, {
                     url,
-                    context: context ?? old.context,
+                    context: (context || keptContext) && { ...keptContext, ...context },
                     pageUrl: draft.pageUrl ?? old.pageUrl,
                 })
                 tasks.update(id, { ...link, ...WAITING_AGAIN })

@@ -19,8 +19,7 @@ function checkLength(text = '') {
     return text
 }
 
-const requestReaders = (draft) => ({
-    url: () => parseLink(draft.url ?? ''),
+const detailReaders = (draft) => ({
     headers: () => parseHeaders(draft.headers ?? ''),
     referer: ({ headers }) =>
         (draft.referer?.trim() || headers?.referer) && parseLink(draft.referer?.trim() || headers.referer),
@@ -29,6 +28,10 @@ const requestReaders = (draft) => ({
     username: () => checkLength(draft.username).trim(),
     password: () => checkLength(draft.password),
 })
+
+const requestReaders = (draft) => ({ url: () => parseLink(draft.url ?? ''), ...detailReaders(draft) })
+
+export const checkRequestDetails = (draft) => void readFields(detailReaders(draft))
 
 /** Takes a user name and password out of the link, and ties every credential to the link's origin. */
 function toRequest(values, { usesBrowserCookies }) {

@@ -12,17 +12,13 @@ export async function runTask({ core, tasks, secrets }, id, options) {
     const { device } = core
     const task = () => tasks.get(id)
     const update = (fields) => tasks.update(id, fields)
+    const commit = (fields) => tasks.commit(id, fields)
     const finished = () => ({
         state: 'completed',
         pauseReason: null,
         waitingFor: null,
         completedAt: new Date(device.clock.now()).toISOString(),
     })
-
-    function commit(fields) {
-        update(fields)
-        return core.save()
-    }
 
     async function removeReplacedFile() {
         const { replaces } = task()

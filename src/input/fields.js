@@ -19,3 +19,12 @@ export function readFields(readers) {
     }
     return values
 }
+
+/** What `read` gives, or null where it refuses. For looking at text that is still being typed. */
+export function readOrNull(read) {
+    try {
+        return read()
+    } catch {
+        return null
+    }
+}

@@ -1,4 +1,5 @@
 import { Failure } from '../failure.js'
+import { readOrNull } from './fields.js'
 
 export const HASH_ALGORITHMS = ['md5', 'sha1', 'sha256']
 
@@ -32,3 +33,5 @@ export function parseHash(input) {
     }
     return { hash, algorithm: ALGORITHM_BY_LENGTH[hash.length] }
 }
+
+export const guessAlgorithm = (input) => readOrNull(() => parseHash(input))?.algorithm

@@ -11,7 +11,11 @@ function refuseBeyondLimit(count) {
     }
 }
 
-export const hasSeries = (link) => SERIES.test(link)
+/** Whether a text stands for more than one link. */
+export function isLinkList(text) {
+    const links = findLinks(text.slice(0, 4 * LIMIT.linkLength))
+    return new Set(links).size > 1 || links.some((link) => SERIES.test(link))
+}
 
 /** `part[001-120].zip` stands for 120 links, numbered with the width of the first. */
 function expandSeries(link) {
@@ -41,15 +45,22 @@ function spaceOutCells(text) {
     return separator ? text.replace(new RegExp(`("[^"\\n]*")|${separator}`, 'g'), (_, quoted) => quoted ?? ' ') : text
 }
 
-/** Every different link in a pasted text, a text file or a spreadsheet's export. */
-export function parseLinkList(text) {
+/** Every different link in a pasted text, a text file or a spreadsheet's export. It awaits `breathe` between steps. */
+export async function parseLinkList(text, breathe) {
     if (text.length > LIMIT.linkListLength) {
         throw new Failure('list-too-large', { limitBytes: LIMIT.linkListLength })
     }
     const links = new Set()
-    for (const found of findLinks(spaceOutCells(text))) {
-        expandSeries(found).forEach((link) => links.add(parseLink(link)))
-        refuseBeyondLimit(links.size)
+    for (const word of spaceOutCells(text)
+        .split(/\s+/)
+        .filter((each) => each.includes('://'))) {
+        for (const link of findLinks(word).flatMap(expandSeries)) {
+            refuseBeyondLimit(links.add(parseLink(link)).size)
+            await breathe?.()
+        }
+    }
+    if (links.size === 0) {
+        throw new Failure('list-empty')
     }
     return [...links]
 }

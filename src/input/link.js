@@ -1,7 +1,9 @@
 import { linkifyit } from 'linkify-it'
 import { LIMIT } from '../constant.js'
 import { Failure } from '../failure.js'
+import { typeOfName, UNKNOWN_TYPE } from '../file/names.js'
 import { isWebUrl, parseUrl } from '../util/url.js'
+import { readOrNull } from './fields.js'
 
 const WEB_SCHEME = /^https?:\/\//i
 const ANY_SCHEME = /(^|\s)([a-z][a-z0-9+.-]{0,30}:\/\/|(magnet|blob|data|file|javascript|mailto):)/i
@@ -63,3 +65,9 @@ export function parseLink(input) {
     url.hash = ''
     return url.href
 }
+
+/** As `parseLink`, but null where there is not exactly one. */
+export const tidyLink = (input) => readOrNull(() => parseLink(input))
+
+export const endsInFileName = (link) =>
+    /\/[^/?]+\.\w{3,}$/.test(link) && typeOfName(parseUrl(link).pathname) !== UNKNOWN_TYPE

@@ -19,8 +19,13 @@ function checkColor(color) {
 }
 
 export function createLabelActions(core, labels, state) {
+    const colors = Object.values(LABEL_COLORS)
+    const suggestColor = () => colors[labels.saved.items.length % colors.length]
+
     return {
-        save({ id, name, color = LABEL_COLORS.blue }) {
+        suggestColor,
+
+        save({ id, name, color = suggestColor() }) {
             return labels.put(
                 id,
                 readFields({ name: () => parseName(name, labels.othersThan(id)), color: () => checkColor(color) }),

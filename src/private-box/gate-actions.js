@@ -9,7 +9,10 @@ const LOCKOUT_MS = 5 * MINUTE_MS
 const LOCKOUT_SAVE_MS = 10 * SECOND_MS
 const NO_LOCKOUT = { failedAttempts: 0, lockedUntil: null, lockoutLeftMs: 0 }
 
-export function checkPin(pin) {
+function checkPin(pin, repeatedPin) {
+    if (pin !== repeatedPin) {
+        throw new Failure('pin-differs')
+    }
     if (!new RegExp(`^\\d{${PIN_DIGITS.min},${PIN_DIGITS.max}}$`).test(pin)) {
         throw new Failure('pin-format', PIN_DIGITS)
     }
@@ -86,12 +89,12 @@ export function createGateActions({ secrets, crypto, clock, biometrics, screen }
         load: () => withConfig(() => {}),
 
         /** Sets the first PIN, or changes it while the box is open. */
-        setPin: (pin) =>
+        setPin: (pin, repeatedPin) =>
             withConfig(async () => {
                 if (config) {
                     requireUnlocked()
                 }
-                checkPin(pin)
+                checkPin(pin, repeatedPin)
                 const salt = await crypto.randomHex(16)
                 await store({
                     biometricEnabled: state.biometricEnabled,

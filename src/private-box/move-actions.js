@@ -10,11 +10,7 @@ const isInBox = (ref) => ref.startsWith(`${BOX_FOLDER}/`)
 export function createMoveActions(core, { requireUnlocked }) {
     const { files } = core.device
     const { download, storage } = core
-
-    function commit(id, fields) {
-        download.update(id, fields)
-        return core.save()
-    }
+    const { commit } = download
 
     async function carryIn(task, job) {
         const folder = boxFolderOf(task)

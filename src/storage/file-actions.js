@@ -54,6 +54,7 @@ export function createFileActions(core, { saved }) {
     const removeShareCopies = () => files.remove(SHARE_FOLDER.ref)
 
     return {
+        measure,
         writeFile,
         copyFile,
         removeShareCopies,

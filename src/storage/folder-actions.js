@@ -10,15 +10,15 @@ export function createFolderActions(core, { saved, state }) {
     const isReachable = ({ ref }) => !state.unreachableRefs.includes(ref)
     const exists = async ({ ref }) => isOwnRef(ref) || files.exists(ref).catch(() => false)
 
-    /** Gives the app's own folder, and raises the banner, if the picker is refused. */
+    /** Gives undefined if the picker is refused, and raises the banner if that leaves only the app's own folder. */
     async function pickFolder() {
         const place = await pickers.folder()
-        state.isAccessDenied = place === null
+        state.isAccessDenied = place === null && isOwnRef(defaultFolder().ref)
         if (place) {
             saved.places = [place, ...saved.places.filter(({ ref }) => ref !== place.ref)].slice(0, REMEMBERED_PLACES)
             state.unreachableRefs = state.unreachableRefs.filter((ref) => ref !== place.ref)
         }
-        return { ...(place ?? APP_FOLDER) }
+        return place ? { ...place } : undefined
     }
 
     function defaultFolder() {
@@ -39,9 +39,9 @@ export function createFolderActions(core, { saved, state }) {
         /** File managers cannot see the app's folder and uninstalling erases it, so the first download offers a better one. */
         shouldOfferFolder: () => platform === 'android' && !saved.hasOfferedFolder && !core.settings.saved.defaultFolder,
 
-        async answerFolderOffer(isAccepted) {
+        settleDefaultFolder(place) {
             saved.hasOfferedFolder = true
-            core.settings.set('defaultFolder', isAccepted ? await pickFolder() : null)
+            core.settings.set('defaultFolder', place ? { ...place } : null)
             return defaultFolder()
         },
 

@@ -21,7 +21,7 @@ function parseRecord(key, text) {
     try {
         const record = JSON.parse(text)
         const isTask = () =>
-            key === TASK_PREFIX + record.id && record.url && record.fileName && record.state && record.folder
+            key === TASK_PREFIX + record.id && record.notes && record.fileName && record.state && record.folder
         return record.constructor === Object && (!key.startsWith(TASK_PREFIX) || isTask()) ? record : null
     } catch {
         return null

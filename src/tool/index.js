@@ -10,7 +10,7 @@ import { planPartJoin, readPartName } from './part-sequence.js'
 const COMPARED_BYTES = 16 * KIB
 
 export function createTools(core) {
-    const { files, crypto } = core.device
+    const { files, crypto, pickers } = core.device
 
     async function confirmOverlap(overlap) {
         const read = ({ ref, start }) => files.read(ref, overlap.start - start, Math.min(COMPARED_BYTES, lengthOf(overlap)))
@@ -20,17 +20,28 @@ export function createTools(core) {
         }
     }
 
+    const measure = (found) =>
+        Promise.all(found.map(async (file) => ({ ...file, size: await core.storage.measure(file.ref) })))
+
     return {
-        /** The join plan for the part called `name`, from the files, `{ ref, name }`, that lie beside it. */
-        async planParts(name, siblings) {
-            const own = siblings.filter((file) => readPartName(file.name)?.wholeName === readPartName(name).wholeName)
-            if (!own.some((file) => file.name === name)) {
+        measure,
+
+        /** The join plan for the set that a part belongs to. A picked file gives no access to the others, so its folder is asked for. */
+        async planParts({ name, folder: knownFolder }, mayAskForFolder) {
+            if (!readPartName(name)) {
+                throw new Failure('not-a-part')
+            }
+            const folder = knownFolder ?? ((await mayAskForFolder()) && (await pickers.folder()))
+            if (!folder) {
+                throw new Failure('cancelled')
+            }
+            const isKin = (file) => readPartName(file.name)?.wholeName === readPartName(name).wholeName
+            const parts = (await files.list(folder.ref)).filter(isKin)
+            if (!parts.some((file) => file.name === name)) {
                 throw new Failure('parts-elsewhere', { name })
             }
-            return planPartJoin(await Promise.all(own.map(async (file) => ({ ...file, size: await files.size(file.ref) }))))
+            return planPartJoin(await measure(parts))
         },
-
-        listFolder: (folder) => files.list(folder.ref),
 
         /** Carries out a plan from either joiner, and gives the new file. The parts are left as they are. */
         async join({ parts, whole, name, problem, overlaps = [] }, job) {
@@ -40,10 +51,10 @@ export function createTools(core) {
             for (const overlap of overlaps) {
                 await confirmOverlap(overlap)
             }
-            return {
-                ...(await core.storage.writeFile({ ...job, parts, whole, name: cleanName(name) })),
-                size: lengthOf(whole),
-            }
+            const file = await core.storage.writeFile({ ...job, parts, whole, name: cleanName(name) })
+            // Nothing but the list of downloads can reach a file in the app's folder.
+            await core.download.adoptFile(file, { folder: job.folder })
+            return { ...file, size: lengthOf(whole) }
         },
 
         /** An expected value's length picks the algorithm. `isMatch` is null without one. */
@@ -51,7 +62,7 @@ export function createTools(core) {
             const { expected } = readFields({ expected: () => parseHash(text) })
             const algorithm = expected?.algorithm ?? chosen
             const hash = await unlessAborted(crypto.hashFile(ref, algorithm), signal)
-            return { algorithm, hash, isMatch: expected && expected.hash === hash }
+            return { algorithm, hash, expectedHash: expected?.hash, isMatch: expected && expected.hash === hash }
         },
     }
 }

@@ -1,0 +1,8 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons.js'
+import { color } from '../theme.js'
+
+export const ICON_FONT = MaterialCommunityIcons.font
+
+export function Icon({ name, size = 22, tone = 'text' }) {
+    return <MaterialCommunityIcons name={name} size={size} color={color[tone] ?? tone} aria-hidden />
+}

@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native'
+import { color, space } from '../theme.js'
+
+export const layout = StyleSheet.create({
+    fill: { flex: 1, minWidth: 0 },
+    rigid: { flexShrink: 0 },
+    padded: { padding: space.gutter },
+    gutters: { paddingHorizontal: space.gutter },
+    centered: { alignItems: 'center', justifyContent: 'center' },
+    card: { backgroundColor: color.panel, borderRadius: space.radius, padding: space.inset },
+})
+
+export function Row({ gap = space.gap, isSpread, style, ...props }) {
+    const justifyContent = isSpread ? 'space-between' : 'flex-start'
+    return <View style={[{ flexDirection: 'row', alignItems: 'center', justifyContent, gap }, style]} {...props} />
+}
+
+export function Column({ gap = space.gap, style, ...props }) {
+    return <View style={[{ gap }, style]} {...props} />
+}
+
+export function Card({ style, ...props }) {
+    return <Column style={[layout.card, style]} {...props} />
+}

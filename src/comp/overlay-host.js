@@ -1,0 +1,91 @@
+import { createContext, use, useEffect, useMemo, useState } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { color, space } from '../theme.js'
+import { Button } from './button.js'
+import { layout, Row } from './layout.js'
+import { Text } from './text.js'
+
+const TOAST_MS = 5000
+
+const OverlayContext = createContext(null)
+
+export const useOverlay = () => use(OverlayContext)
+
+function Toast({ toast: { text, action, ms = TOAST_MS }, onEnd }) {
+    useEffect(() => {
+        const timer = setTimeout(onEnd, ms)
+        return () => clearTimeout(timer)
+    }, [ms, onEnd])
+    return (
+        <Row role="status" aria-live="polite" style={styles.toast}>
+            <Text style={[layout.fill, styles.toastText]}>{text}</Text>
+            {action ? <Button kind="quiet" title={action.title} onPress={() => onEnd(action.onPress())} /> : null}
+        </Row>
+    )
+}
+
+/**
+ * Draws sheets and toasts over the app. They are plain views, as a native modal on iOS cannot open a picker or another
+ * modal while it closes. `open(render)` shows `render(close)`, and resolves to what is passed to `close`.
+ */
+export function OverlayHost({ children }) {
+    const [sheets, setSheets] = useState([])
+    const [toast, setToast] = useState(null)
+
+    const overlay = useMemo(() => {
+        const closers = new Set()
+        return {
+            open: (render, { isLasting = false } = {}) =>
+                new Promise((resolve) => {
+                    function close(answer) {
+                        closers.delete(close)
+                        setSheets((shown) => shown.filter((sheet) => sheet.close !== close))
+                        resolve(answer)
+                    }
+                    if (!isLasting) {
+                        closers.add(close)
+                    }
+                    Keyboard.dismiss()
+                    const sheet = { key: Math.random(), element: render(close), close }
+                    setSheets((shown) => [...shown, sheet])
+                }),
+            toast: (text, options) => setToast({ key: Math.random(), text, ...options }),
+            endToast: () => setToast(null),
+            closeAll() {
+                closers.forEach((close) => close())
+                setToast(null)
+            },
+        }
+    }, [])
+
+    const covered = (isCovered) => ({ 'aria-hidden': isCovered, inert: isCovered, collapsable: false })
+    return (
+        <OverlayContext value={overlay}>
+            <View style={layout.fill}>
+                <View style={layout.fill} {...covered(sheets.length > 0)}>
+                    {children}
+                </View>
+                {toast ? <Toast key={toast.key} toast={toast} onEnd={overlay.endToast} /> : null}
+                {sheets.map((sheet) => (
+                    <View key={sheet.key} style={StyleSheet.absoluteFill} {...covered(sheet !== sheets.at(-1))}>
+                        {sheet.element}
+                    </View>
+                ))}
+            </View>
+        </OverlayContext>
+    )
+}
+
+const styles = StyleSheet.create({
+    toast: {
+        position: 'absolute',
+        left: space.gutter,
+        right: space.gutter,
+        bottom: 3 * space.touch + space.gap,
+        paddingLeft: space.inset,
+        borderRadius: space.radius,
+        backgroundColor: color.raised,
+        pointerEvents: 'box-none',
+    },
+    toastText: { paddingVertical: 14, pointerEvents: 'none' },
+})

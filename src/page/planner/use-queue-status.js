@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next'
+import { useSnapshot } from 'valtio'
+import { isRunning, isUnfinished } from '../../download/task.js'
+import { joinFacts } from '../../locale/format.js'
+import { useCore } from '../shared/use-core.js'
+
+/** A queue's unfinished tasks, its schedules, its state in words, and its Start or Stop. */
+export function useQueueStatus({ id, active }, tasks) {
+    const { t } = useTranslation()
+    const core = useCore()
+    const schedules = useSnapshot(core.schedule.saved).items.filter(({ targetId, enabled }) => targetId === id && enabled)
+    const members = tasks.filter((task) => task.queueId === id && isUnfinished(task))
+    const runningCount = members.filter(isRunning).length
+    const isWaiting = schedules.length > 0 && !schedules.some(({ run }) => run)
+    const state = isWaiting
+        ? t('waiting.schedule')
+        : !active
+          ? t('queues.stopped')
+          : runningCount > 0 && t('queues.running', { count: runningCount })
+    return {
+        members,
+        schedules,
+        summary: joinFacts(t('common.downloads', { count: members.length }), state),
+        toggle:
+            active && !isWaiting
+                ? { title: t('queues.stop'), icon: 'stop', onPress: () => core.queue.deactivate(id) }
+                : { title: t('queues.start'), icon: 'play', onPress: () => core.queue.activate(id) },
+    }
+}
