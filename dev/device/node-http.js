@@ -1,5 +1,6 @@
 import http from 'node:http'
 import { Failure } from '../../src/failure.js'
+import { createBody } from './body.js'
 
 const DECODERS = { gzip: 'createUnzip', 'x-gzip': 'createUnzip', deflate: 'createUnzip', br: 'createBrotliDecompress' }
 
@@ -13,24 +14,13 @@ function toNetworkFailure({ code = '' }) {
     return new Failure(/CERT|SSL|TLS|EPROTO|UNABLE_TO_VERIFY/.test(code) ? 'certificate' : 'connection-lost')
 }
 
-/** Reads at once and keeps what nobody has asked for yet, because the phone has no backpressure either. */
-function readEagerly(body, signal) {
-    const early = []
-    let deliver = (bytes) => early.push(bytes)
-    const ended = new Promise((resolve) => {
-        body.on('data', (bytes) => signal?.aborted || deliver(bytes))
-        body.on('end', () => resolve(null))
-        body.on('error', resolve)
-        body.on('close', () => resolve({}))
-    })
-    return async (onBytes) => {
-        early.splice(0).forEach((bytes) => onBytes(bytes))
-        deliver = onBytes
-        const error = await ended
-        if (error) {
-            throw toNetworkFailure(error)
-        }
-    }
+function readEagerly(stream, signal) {
+    const body = createBody(signal)
+    stream.on('data', body.write)
+    stream.on('end', body.end)
+    stream.on('error', (error) => body.end(toNetworkFailure(error)))
+    stream.on('close', () => stream.readableEnded || body.end(toNetworkFailure({})))
+    return body.read
 }
 
 async function toReply(message, { method, asSent, signal }) {

@@ -4,6 +4,12 @@ import { sleep } from '../../src/util/abort.js'
 
 const PROVIDER = 'content://stand-in/document/'
 
+export const PUBLIC_FOLDERS = [
+    { diskRef: 'primary/Download/Tributary', name: 'Download/Tributary', volume: 'internal' },
+    { diskRef: 'primary/Documents', name: 'Documents', volume: 'internal' },
+    { diskRef: 'sd/Tributary', name: 'Tributary', volume: 'sd' },
+]
+
 export const toPickedRef = (diskRef) => PROVIDER + encodeURIComponent(diskRef)
 export const toDiskRef = (ref) => (isOwnRef(ref) ? ref : decodeURIComponent(ref.slice(PROVIDER.length)))
 

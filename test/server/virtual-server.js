@@ -1,3 +1,4 @@
+import { createBody } from '../../dev/device/body.js'
 import { Failure } from '../../src/failure.js'
 import { onAbort } from '../../src/util/abort.js'
 import { createNetwork } from './network.js'
@@ -10,10 +11,7 @@ export function createVirtualServer({ clock, handle, shape }) {
     const request = ({ url, method, headers, signal }) =>
         new Promise((resolve, reject) => {
             const connection = idle.pop() ?? network.connect()
-            const early = []
-            let deliver = (bytes) => early.push(bytes)
-            let finish
-            const ended = new Promise((settle) => (finish = settle))
+            const { read, write, end: finish } = createBody(signal)
 
             function cut() {
                 stopListening()
@@ -23,15 +21,10 @@ export function createVirtualServer({ clock, handle, shape }) {
             function end() {
                 stopListening()
                 idle.push(connection)
-                finish(null)
-            }
-            function read(onBytes) {
-                early.splice(0).forEach((bytes) => onBytes(bytes))
-                deliver = onBytes
-                return ended.then((error) => error && Promise.reject(error))
+                finish()
             }
             const head = (status, replyHeaders) => resolve({ status, headers: replyHeaders, isDecoded: false, read })
-            const sink = { head, write: (bytes) => deliver(bytes), end, cut, isBlocked: () => signal.aborted }
+            const sink = { head, write, end, cut, isBlocked: () => signal.aborted }
             const leave = network.exchange(connection, { method, url: new URL(url), headers }, sink)
             const stopListening = onAbort(signal, () => cut(leave()))
         })
