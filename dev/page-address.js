@@ -6,7 +6,9 @@ const fromHex = (hex) => hex.replaceAll('.', '').replace(/../g, (pair) => String
 
 export function throughGateway(link, gateway) {
     const { origin, pathname, search, hash } = new URL(link)
-    return `http://x${toHex(origin).match(/.{1,60}/g).join('.')}.${gateway}${pathname}${search}${hash}`
+    return `http://x${toHex(origin)
+        .match(/.{1,60}/g)
+        .join('.')}.${gateway}${pathname}${search}${hash}`
 }
 
 /** Turns every gateway address in a text back into the site's own. */

@@ -17,7 +17,10 @@ const { values } = parseArgs({
 
 async function findFreePort(port) {
     const server = net.createServer().listen(port, 'localhost')
-    const isFree = await once(server, 'listening').then(() => once(server.close(), 'close'), () => false)
+    const isFree = await once(server, 'listening').then(
+        () => once(server.close(), 'close'),
+        () => false,
+    )
     return isFree ? port : findFreePort(port + 1)
 }
 
@@ -30,7 +33,10 @@ const host = await startHost({ dataFolder: values.data, appPort, firstSamplePort
 
 // CI=1 would turn fast refresh off.
 const env = { EXPO_PUBLIC_HOST_PORT: String(host.port), CI: undefined }
-const expo = spawnExpo(['start', '--web', '--localhost', '--port', String(appPort)], { env, stdio: ['ignore', 'inherit', 'inherit'] })
+const expo = spawnExpo(['start', '--web', '--localhost', '--port', String(appPort)], {
+    env,
+    stdio: ['ignore', 'inherit', 'inherit'],
+})
 expo.on('exit', (code) => process.exit(code ?? 0))
 for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
     process.on(event, () => expo.kill())

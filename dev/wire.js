@@ -4,7 +4,9 @@ export const REPLACED_BY_ANOTHER_TAB = 4000
 
 export function encodeMessage(message) {
     const arrays = []
-    const json = JSON.stringify(message, (_, value) => (value instanceof Uint8Array ? { $bytes: arrays.push(value) && value.length } : value))
+    const json = JSON.stringify(message, (_, value) =>
+        value instanceof Uint8Array ? { $bytes: arrays.push(value) && value.length } : value,
+    )
     const head = new TextEncoder().encode(json)
     const frame = new Uint8Array([head, ...arrays].reduce((sum, { length }) => sum + length, 4))
     new DataView(frame.buffer).setUint32(0, head.length)
@@ -19,5 +21,7 @@ export function encodeMessage(message) {
 export function decodeMessage(frame) {
     let offset = 4 + new DataView(frame.buffer, frame.byteOffset).getUint32(0)
     const json = new TextDecoder().decode(frame.subarray(4, offset))
-    return JSON.parse(json, (_, value) => (typeof value?.$bytes === 'number' ? frame.subarray(offset, (offset += value.$bytes)) : value))
+    return JSON.parse(json, (_, value) =>
+        typeof value?.$bytes === 'number' ? frame.subarray(offset, (offset += value.$bytes)) : value,
+    )
 }

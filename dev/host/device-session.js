@@ -23,7 +23,11 @@ export function serveDevice(socket, { http, ...parts }) {
     }
 
     const offered = { ...parts, http: { request, abort: (requestId) => requests.get(requestId)?.abort() } }
-    const calls = new Map(Object.entries(offered).flatMap(([part, named]) => Object.entries(named).map(([name, call]) => [`${part}.${name}`, call])))
+    const calls = new Map(
+        Object.entries(offered).flatMap(([part, named]) =>
+            Object.entries(named).map(([name, call]) => [`${part}.${name}`, call]),
+        ),
+    )
 
     socket.on('message', async (frame) => {
         // A tab that has been replaced may still have writes on the way.

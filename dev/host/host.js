@@ -29,7 +29,11 @@ export async function startHost({ dataFolder, appPort, firstSamplePort }) {
     sockets.on('connection', (socket) => {
         sockets.clients.forEach((other) => other !== socket && other.close(REPLACED_BY_ANOTHER_TAB))
         const describe = () => ({ gateway: pages.gateway, samples: samples.links, dataFolder })
-        sendToPage = serveDevice(socket, { ...parts, cookies: pages.cookies, host: { describe, setScript: pages.setScript } })
+        sendToPage = serveDevice(socket, {
+            ...parts,
+            cookies: pages.cookies,
+            host: { describe, setScript: pages.setScript },
+        })
     })
 
     return {

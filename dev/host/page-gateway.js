@@ -29,7 +29,9 @@ export function createPageGateway({ port, sampleOrigin, onFile }) {
     }
 
     async function fetchUpstream(url, request) {
-        const target = isYouTube(url.href) ? new URL(url.pathname.includes('.') ? url.pathname : '/video', sampleOrigin) : url
+        const target = isYouTube(url.href)
+            ? new URL(url.pathname.includes('.') ? url.pathname : '/video', sampleOrigin)
+            : url
         const cookie = jar.headerFor(url, [])
         const referer = request.headers.referer?.includes(gateway) && withRealAddresses(request.headers.referer, gateway)
         const headers = { ...pick(request.headers, SENT_ON), ...(cookie && { cookie }), ...(referer && { referer }) }
@@ -41,7 +43,12 @@ export function createPageGateway({ port, sampleOrigin, onFile }) {
 
     async function relay(url, request, response) {
         const reply = await fetchUpstream(url, request)
-        const { location, 'content-type': mimeType = '', 'content-disposition': disposition, 'content-length': length } = reply.headers
+        const {
+            location,
+            'content-type': mimeType = '',
+            'content-disposition': disposition,
+            'content-length': length,
+        } = reply.headers
         const isPage = request.headers['sec-fetch-dest'] === 'iframe'
         if (location) {
             reply.destroy()
@@ -49,13 +56,25 @@ export function createPageGateway({ port, sampleOrigin, onFile }) {
         } else if (isPage && reply.statusCode === 200 && (/attachment/i.test(disposition) || !SHOWN_TYPES.test(mimeType))) {
             reply.destroy()
             response.writeHead(204).end()
-            onFile({ type: 'file', url: url.href, userAgent: request.headers['user-agent'], disposition, mimeType, sizeBytes: Number(length) })
+            onFile({
+                type: 'file',
+                url: url.href,
+                userAgent: request.headers['user-agent'],
+                disposition,
+                mimeType,
+                sizeBytes: Number(length),
+            })
         } else if (isPage && (mimeType.includes('html') || mimeType === '')) {
             const reroute = (_, attribute, origin) => attribute + throughGateway(new URL(origin, url), gateway)
             const html = (await buffer(reply)).toString('latin1').replace(ABSOLUTE_ATTRIBUTE, reroute)
-            response.writeHead(reply.statusCode, { 'content-type': mimeType || 'text/html' }).end(withScripts(html), 'latin1')
+            response
+                .writeHead(reply.statusCode, { 'content-type': mimeType || 'text/html' })
+                .end(withScripts(html), 'latin1')
         } else {
-            await pipeline(reply, response.writeHead(reply.statusCode, pick(reply.headers, [...SENT_BACK, 'content-length'])))
+            await pipeline(
+                reply,
+                response.writeHead(reply.statusCode, pick(reply.headers, [...SENT_BACK, 'content-length'])),
+            )
         }
     }
 
@@ -66,10 +85,15 @@ export function createPageGateway({ port, sampleOrigin, onFile }) {
 
         /** Gives whether the request was for the gateway. */
         answer(request, response) {
-            const url = request.headers.host?.endsWith(`.${gateway}`) && parseUrl(withRealAddresses(`http://${request.headers.host}`, gateway) + request.url)
+            const url =
+                request.headers.host?.endsWith(`.${gateway}`) &&
+                parseUrl(withRealAddresses(`http://${request.headers.host}`, gateway) + request.url)
             if (isWebUrl(url) && !url.host.endsWith(gateway)) {
-                const showError = ({ code = 'FAILED' }) => response.writeHead(502, { 'content-type': 'text/html' }).end(withScripts('', code))
-                relay(url, request, response).catch((error) => (response.headersSent ? response.destroy() : showError(error)))
+                const showError = ({ code = 'FAILED' }) =>
+                    response.writeHead(502, { 'content-type': 'text/html' }).end(withScripts('', code))
+                relay(url, request, response).catch((error) =>
+                    response.headersSent ? response.destroy() : showError(error),
+                )
                 return true
             }
             return false

@@ -18,7 +18,8 @@ const SAMPLES = [
 
 /** Serves the samples from `firstPort` on where those are free, so that unfinished ones resume at the next run. */
 export async function startSamples(firstPort) {
-    const start = ({ handle, shape }, index) => startServer(handle, shape, firstPort && firstPort + index).catch(() => startServer(handle, shape))
+    const start = ({ handle, shape }, index) =>
+        startServer(handle, shape, firstPort && firstPort + index).catch(() => startServer(handle, shape))
     const servers = await Promise.all(SAMPLES.map(start))
     return {
         ...servers[0],

@@ -55,7 +55,10 @@ const ROUTES = {
         <script>videojs('player', { children: ['mediaLoader'], nativeControlsForTouch: true })
             .src({ src: '${STREAM}', type: 'application/x-mpegURL' })</script>`,
     ),
-    '/framed': page('Lecture 09, Convolution', ({ url }) => `<iframe title="Player" src="http://localhost:${url.port}/embed"></iframe>`),
+    '/framed': page(
+        'Lecture 09, Convolution',
+        ({ url }) => `<iframe title="Player" src="http://localhost:${url.port}/embed"></iframe>`,
+    ),
     '/embed': page('Player', hlsPlayer('/qualities/watch')),
     '/members': page('Members', '<a href="/notes.pdf">Members’ notes</a>', { 'set-cookie': `${COOKIE}; HttpOnly` }),
     '/windows': page(
@@ -70,7 +73,8 @@ const ROUTES = {
     '/qualities/watch': (request) => serveStreams({ ...request, url: new URL(STREAM, request.url) }),
     '/course-trailer.mp4': (request) => serveFile(request, readTrailer(), { 'content-type': 'video/mp4' }),
     '/problem-sets.zip': (request) => serveFile(request, SAMPLE_FILE),
-    '/get': (request) => serveFile(request, SAMPLE_FILE, { 'content-disposition': 'attachment; filename="field-photos.zip"' }),
+    '/get': (request) =>
+        serveFile(request, SAMPLE_FILE, { 'content-disposition': 'attachment; filename="field-photos.zip"' }),
     '/notes.pdf': (request) => (request.headers.cookie === COOKIE ? serveFile(request, SAMPLE_FILE) : replyWith(403)),
 }
 

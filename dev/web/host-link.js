@@ -58,7 +58,15 @@ export async function connectToHost(port, onClosed) {
     }
 
     await new Promise((resolve) => (socket.onopen = resolve))
-    const toPart = ([part, names]) => [part, Object.fromEntries(names.map((name) => [name, (...args) => call(`${part}.${name}`, ...args)]))]
+    const toPart = ([part, names]) => [
+        part,
+        Object.fromEntries(names.map((name) => [name, (...args) => call(`${part}.${name}`, ...args)])),
+    ]
     const { host, ...parts } = Object.fromEntries(Object.entries(REMOTE_CALLS).map(toPart))
-    return { ...(await host.describe()), parts: { ...parts, http: { request } }, setScript: host.setScript, onFile: fileReplies.subscribe }
+    return {
+        ...(await host.describe()),
+        parts: { ...parts, http: { request } },
+        setScript: host.setScript,
+        onFile: fileReplies.subscribe,
+    }
 }

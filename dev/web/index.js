@@ -49,7 +49,8 @@ function Desk() {
 function Root() {
     const { closeCode } = useSnapshot(link)
     if (closeCode !== null) {
-        const reason = closeCode === REPLACED_BY_ANOTHER_TAB ? 'Tributary is open in another tab.' : 'The dev host is not running.'
+        const reason =
+            closeCode === REPLACED_BY_ANOTHER_TAB ? 'Tributary is open in another tab.' : 'The dev host is not running.'
         return <p className="dev">{reason} Reload to use it here.</p>
     }
     return (

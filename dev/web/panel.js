@@ -17,7 +17,8 @@ const SWITCHES = {
 
 const CLOCK_STEPS = { '+1 min': MINUTE_MS, '+1 h': HOUR_MS, '+1 day': DAY_MS }
 
-const timeOf = (instant) => new Date(instant).toLocaleString('en-GB', { weekday: 'short', hour: '2-digit', minute: '2-digit' })
+const timeOf = (instant) =>
+    new Date(instant).toLocaleString('en-GB', { weekday: 'short', hour: '2-digit', minute: '2-digit' })
 
 function Line({ title, children }) {
     return (
@@ -34,7 +35,12 @@ function Switches({ switches }) {
     return (
         <>
             <Line title={`Battery ${shown.batteryPercent}%`}>
-                <input type="range" aria-label="Battery level" value={shown.batteryPercent} onChange={({ target }) => set({ batteryPercent: target.valueAsNumber })} />
+                <input
+                    type="range"
+                    aria-label="Battery level"
+                    value={shown.batteryPercent}
+                    onChange={({ target }) => set({ batteryPercent: target.valueAsNumber })}
+                />
             </Line>
             {Object.entries(SWITCHES).map(([name, [title, options]]) => (
                 <Line key={name} title={title}>
@@ -72,7 +78,11 @@ function Shade({ switches, tapNotification }) {
             ))}
             {!service && notifications.length === 0 && <p>No notifications.</p>}
             {alarm && <p>An alarm is set for {timeOf(alarm.at)}.</p>}
-            {handedOver && <p>Asked another app to {handedOver.action} {handedOver.target}.</p>}
+            {handedOver && (
+                <p>
+                    Asked another app to {handedOver.action} {handedOver.target}.
+                </p>
+            )}
             {isScreenSecret && <p>The screen is hidden from the app switcher.</p>}
         </>
     )
@@ -85,7 +95,11 @@ export function Panel({ host, phone }) {
             {host.samples.map(({ title, url, isPage }) => (
                 <Line key={url} title={title}>
                     <input readOnly aria-label={`${title} address`} value={url} onFocus={({ target }) => target.select()} />
-                    {isPage ? <button onClick={() => navigator.clipboard.writeText(url)}>Copy</button> : <button onClick={() => phone.shareLink(url)}>Share</button>}
+                    {isPage ? (
+                        <button onClick={() => navigator.clipboard.writeText(url)}>Copy</button>
+                    ) : (
+                        <button onClick={() => phone.shareLink(url)}>Share</button>
+                    )}
                 </Line>
             ))}
             <h2>The phone</h2>

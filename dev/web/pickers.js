@@ -29,7 +29,10 @@ export function createPickers(disk, switches) {
         },
         async files({ multiple }) {
             const files = (await Promise.all(folders().map(({ diskRef }) => disk.list(diskRef)))).flat()
-            const toOption = async (file) => ({ title: file.name, value: { ...file, ref: toPickedRef(file.ref), size: await disk.size(file.ref) } })
+            const toOption = async (file) => ({
+                title: file.name,
+                value: { ...file, ref: toPickedRef(file.ref), size: await disk.size(file.ref) },
+            })
             return ask({ title: 'Pick files', multiple, options: await Promise.all(files.map(toOption)) })
         },
     }
@@ -43,12 +46,17 @@ function Question({ title, options, multiple, resolve }) {
             <h2>{title}</h2>
             {options.length === 0 && <p>No files. Put some in primary/Documents, in the data folder.</p>}
             {options.map((option) => (
-                <button key={option.value.ref} aria-pressed={picked.includes(option.value)} onClick={() => press(option.value)}>
+                <button
+                    key={option.value.ref}
+                    aria-pressed={picked.includes(option.value)}
+                    onClick={() => press(option.value)}
+                >
                     {option.title}
                 </button>
             ))}
             <p>
-                <button onClick={() => resolve([])}>Cancel</button> {multiple && <button onClick={() => resolve(picked)}>Done</button>}
+                <button onClick={() => resolve([])}>Cancel</button>{' '}
+                {multiple && <button onClick={() => resolve(picked)}>Done</button>}
             </p>
         </div>
     )

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react'
 import { throughGateway, withRealAddresses } from '../page-address.js'
 
-const isWithin = (source, frame) => source === frame || (Boolean(source) && source !== window.top && isWithin(source.parent, frame))
+const isWithin = (source, frame) =>
+    source === frame || (Boolean(source) && source !== window.top && isWithin(source.parent, frame))
 
 /** A web view made of a frame that shows pages through the host. It keeps its own history, apart from the window's. */
 export function createWebView({ gateway, setScript, onFile }) {
@@ -26,11 +27,21 @@ export function createWebView({ gateway, setScript, onFile }) {
                 urls.splice(++history.current.index, Infinity, page.url)
             }
             history.current.isRevisit = false
-            onNavigate({ ...page, canGoBack: history.current.index > 0, canGoForward: history.current.index < urls.length - 1 })
+            onNavigate({
+                ...page,
+                canGoBack: history.current.index > 0,
+                canGoForward: history.current.index < urls.length - 1,
+            })
         }
 
         const step = (by) => load(history.current.urls[(history.current.index += by)] ?? url, history.current.index >= 0)
-        useImperativeHandle(ref, () => ({ load, goBack: () => step(-1), goForward: () => step(1), reload: () => step(0), stop: () => onProgress(1) }))
+        useImperativeHandle(ref, () => ({
+            load,
+            goBack: () => step(-1),
+            goForward: () => step(1),
+            reload: () => step(0),
+            stop: () => onProgress(1),
+        }))
 
         const hear = useEffectEvent(({ source, data }) => {
             const listeners = {
@@ -63,6 +74,14 @@ export function createWebView({ gateway, setScript, onFile }) {
             }
         }, [])
 
-        return <iframe ref={frame} title="Web page" sandbox="allow-scripts allow-same-origin allow-forms" style={{ flex: 1, border: 0 }} onLoad={() => onProgress(1)} />
+        return (
+            <iframe
+                ref={frame}
+                title="Web page"
+                sandbox="allow-scripts allow-same-origin allow-forms"
+                style={{ flex: 1, border: 0 }}
+                onLoad={() => onProgress(1)}
+            />
+        )
     }
 }

@@ -71,7 +71,9 @@ export async function openScreens(page, prepare) {
         },
 
         async expectFile(name, content, root) {
-            await expect.poll(() => hashFile(app.pathOf(name, root)).catch(() => null), { timeout: 60_000 }).toBe(hashOf(content))
+            await expect
+                .poll(() => hashFile(app.pathOf(name, root)).catch(() => null), { timeout: 60_000 })
+                .toBe(hashOf(content))
         },
 
         async setThreads(count) {

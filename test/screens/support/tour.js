@@ -50,7 +50,11 @@ async function tourDownloads(app, stop) {
         }
     })
 
-    for (const [tab, name] of [['Failed', 'expired-link'], ['Completed', 'firmware'], ['Queued', 'Lecture 08']]) {
+    for (const [tab, name] of [
+        ['Failed', 'expired-link'],
+        ['Completed', 'firmware'],
+        ['Queued', 'Lecture 08'],
+    ]) {
         await app.openTab(tab)
         await stop(tab.toLowerCase())
         await app.row(name).click()
@@ -105,7 +109,9 @@ async function tourPlanner(app, stop) {
 
 async function tourTools(app, stop) {
     const content = createContent(2.5e6)
-    ;[0, 1, 2].forEach((index) => app.putFile(`backup.7z.00${index + 1}`, content, index * 1e6, Math.min(2.5e6, (index + 1) * 1e6)))
+    ;[0, 1, 2].forEach((index) =>
+        app.putFile(`backup.7z.00${index + 1}`, content, index * 1e6, Math.min(2.5e6, (index + 1) * 1e6)),
+    )
     await app.openTab('Tools')
     await app.row('File Joiner').click()
     await stop('file-joiner-empty')
