@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer'
 import { createDecipheriv, createHash, randomBytes } from 'node:crypto'
 import fs from 'node:fs'
 import { withFileFailures } from './node-disk.js'

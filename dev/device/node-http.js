@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer'
 import http from 'node:http'
 import { Failure } from '../../src/failure.js'
 import { createBody } from './body.js'

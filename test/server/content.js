@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer'
 import { createCipheriv, createHash } from 'node:crypto'
 
 // A prime, so that bytes put at a wrong offset do not happen to be right.

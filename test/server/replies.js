@@ -1,3 +1,4 @@
+import { Buffer } from 'node:buffer'
 import { contentOf } from './content.js'
 
 // A handler turns `{ method, url, headers, openCount }` into `{ status, headers, body }`. A body is a span of some content.

@@ -12,14 +12,16 @@ import { startServer } from '../server/socket-server.js'
 import { hashFile, listFiles, makeTempFolder, removeFolder } from './disk.js'
 import { makeMortal } from './mortal-device.js'
 
-const GIVE_UP_MS = 60_000
+const WAIT_TIMEOUT_MS = 60_000
 
-/** Real time, but waits of a second or more, such as backoffs and polls, are cut short. */
-const impatientClock = { ...systemClock, after: (ms, run) => systemClock.after(ms >= 1000 ? ms / 50 : ms, run) }
+/** The system clock, with delays of 1 s or more (backoffs, polls) divided by 50. */
+const acceleratedClock = { ...systemClock, after: (ms, run) => systemClock.after(ms >= 1000 ? ms / 50 : ms, run) }
 
-export async function until(isTrue) {
-    for (const startedAt = Date.now(); !isTrue(); await sleep(5)) {
-        assert.ok(Date.now() - startedAt < GIVE_UP_MS, `never came true: ${isTrue}`)
+export async function waitUntil(predicate) {
+    const deadline = Date.now() + WAIT_TIMEOUT_MS
+    while (!predicate()) {
+        assert.ok(Date.now() < deadline, `Timed out after ${WAIT_TIMEOUT_MS} ms waiting for: ${predicate}`)
+        await sleep(5)
     }
 }
 
@@ -39,7 +41,7 @@ export async function openApp(
 
     async function launch() {
         const { device, phone } = createStandInDevice(
-            { ...createNodeParts({ dataFolder: folder }), clock: impatientClock, ...parts },
+            { ...createNodeParts({ dataFolder: folder }), clock: acceleratedClock, ...parts },
             switches,
         )
         life = makeMortal(adapt(device))
@@ -55,7 +57,7 @@ export async function openApp(
         isIdle: () => app.download.runner.runningIds().length === 0,
 
         async finish(id) {
-            await until(() => !isUnfinished(app.download.get(id)) && !app.download.runner.runningIds().includes(id))
+            await waitUntil(() => !isUnfinished(app.download.get(id)) && !app.download.runner.runningIds().includes(id))
             return app.download.get(id)
         },
         fetch: async (draft) => app.finish(await app.download.add(draft)),

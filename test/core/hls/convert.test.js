@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { Buffer } from 'node:buffer'
 import { createCipheriv } from 'node:crypto'
 import { mock, test } from 'node:test'
 import * as fc from 'fast-check'
