@@ -6,4 +6,8 @@ export const LAUNCH_OPTIONS = {
     args: ['--host-resolver-rules=MAP *localhost 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
 }
 
-export const CONTEXT_OPTIONS = { viewport: { width: 390, height: 800 }, permissions: ['clipboard-read', 'clipboard-write'] }
+export const CONTEXT_OPTIONS = {
+    viewport: { width: 390, height: 800 },
+    timezoneId: 'UTC',
+    permissions: ['clipboard-read', 'clipboard-write'],
+}

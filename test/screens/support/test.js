@@ -1,15 +1,15 @@
 import { test as base, expect } from '@playwright/test'
-import { openScreens } from './driver.js'
+import { launchApp } from './launch-app.js'
 
 export { expect }
 
 export const test = base.extend({
-    async app({ page }, provide) {
-        const errors = []
-        page.on('pageerror', (error) => errors.push(error.message))
-        const app = await openScreens(page)
-        await provide(app)
+    async app({ page }, provideFixture) {
+        const uncaughtErrors = []
+        page.on('pageerror', (error) => uncaughtErrors.push(error.message))
+        const app = await launchApp(page)
+        await provideFixture(app)
         app.close()
-        expect(errors).toEqual([])
+        expect(uncaughtErrors).toEqual([])
     },
 })
