@@ -82,6 +82,13 @@ test('Android installs our HTTP client before React Native loads', () => {
     assert.deepEqual(markersIn(client), markersIn(read('src/device/http.js', PROJECT)))
 })
 
+test('Android rejects the URL prefix that Expo maps to local files', () => {
+    const client = read(`${ANDROID}/java/tributary/DownloadClient.kt`)
+    const expoInterceptor = read('node_modules/expo/android/src/main/java/expo/modules/fetch/OkHttpFileUrlInterceptor.kt')
+    const [, expectedPrefix] = /fakeHttpUrlPrefix = (".+")/.exec(expoInterceptor)
+    assertHolds(client, `LOCAL_FILE_URL_PREFIX = ${expectedPrefix}`, '.addInterceptor(LocalFileUrlInterceptor)')
+})
+
 test('Android has a larger store, and every form of the icon', () => {
     assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m)
     assertHolds(read(`${ANDROID}/res/mipmap-anydpi-v26/ic_launcher.xml`), '<foreground', '<monochrome')
@@ -96,6 +103,11 @@ test('iOS sets up the session and the backups before React Native starts', () =>
     const delegate = read(`${IOS}/AppDelegate.swift`)
     assert.match(delegate, /prepareForDownloads\(\)\s+let delegate = ReactNativeDelegate\(\)/)
     assertHolds(delegate, 'httpMaximumConnectionsPerHost', 'excludeFromBackups(.applicationSupportDirectory)')
+})
+
+test('iOS adopts the scene life cycle, which the iOS 27 SDK requires at launch', () => {
+    assertHolds(read(`${IOS}/AppDelegate.swift`), 'ExpoReactNativeFactoryProvider')
+    assertHolds(readPlist(`${IOS}/Info.plist`), '<key>UISceneDelegateClassName</key><string>EXExpoAppSceneDelegate</string>')
 })
 
 test('iOS shares Documents, allows plain http and explains what it asks for', () => {

@@ -2,6 +2,7 @@ package tributary
 
 import com.facebook.react.modules.network.OkHttpClientFactory
 import com.facebook.react.modules.network.OkHttpClientProvider
+import java.net.UnknownHostException
 import java.util.concurrent.TimeUnit
 import okhttp3.ConnectionPool
 import okhttp3.Dispatcher
@@ -10,11 +11,14 @@ import okhttp3.OkHttpClient
 import okhttp3.Protocol
 import okhttp3.Response
 
-private const val MOST_CONNECTIONS = 64
+private const val MAX_CONNECTIONS = 64
 
 // src/device/http.js uses the same two names.
 private const val AS_SENT_HEADER = "tributary-as-sent"
 private const val SENT_ENCODING_HEADER = "tributary-sent-encoding"
+
+// `fakeHttpUrlPrefix` in Expo's OkHttpFileUrlInterceptor.kt.
+private const val LOCAL_FILE_URL_PREFIX = "http://filesystem.local"
 
 object DownloadClient : OkHttpClientFactory {
   fun install() {
@@ -23,17 +27,32 @@ object DownloadClient : OkHttpClientFactory {
 
   override fun createNewNetworkModuleClient(): OkHttpClient {
     val dispatcher = Dispatcher()
-    dispatcher.maxRequests = MOST_CONNECTIONS
-    dispatcher.maxRequestsPerHost = MOST_CONNECTIONS
+    dispatcher.maxRequests = MAX_CONNECTIONS
+    dispatcher.maxRequestsPerHost = MAX_CONNECTIONS
 
     // Expo casts the cookie jar to the one in React Native's builder.
     return OkHttpClientProvider.createClientBuilder()
       // HTTP/2 would put every chunk on one connection.
       .protocols(listOf(Protocol.HTTP_1_1))
       .dispatcher(dispatcher)
-      .connectionPool(ConnectionPool(MOST_CONNECTIONS, 1L, TimeUnit.MINUTES))
+      .connectionPool(ConnectionPool(MAX_CONNECTIONS, 1L, TimeUnit.MINUTES))
+      .addInterceptor(LocalFileUrlInterceptor)
       .addNetworkInterceptor(EncodingInterceptor)
       .build()
+  }
+}
+
+/**
+ * Expo serves a URL with [LOCAL_FILE_URL_PREFIX] from the app's own storage, so a link or a redirect could copy a Private
+ * Box file to a public directory. This interceptor runs before Expo's and rejects those URLs.
+ */
+private object LocalFileUrlInterceptor : Interceptor {
+  override fun intercept(chain: Interceptor.Chain): Response {
+    val request = chain.request()
+    if (request.url.toString().startsWith(LOCAL_FILE_URL_PREFIX)) {
+      throw UnknownHostException(request.url.host)
+    }
+    return chain.proceed(request)
   }
 }
 
