@@ -26,16 +26,16 @@ function createAndroidBackground(taps) {
     const alarm = createAlarm()
 
     function onWake(wake) {
-        const answerAlarm = () => service.holdDuring(() => Promise.all([wake(), alarm.restore()]))
+        const handleAlarm = () => service.holdDuring(() => Promise.all([wake(), alarm.restore()]))
 
         async function handleEvent({ type, detail }) {
             if (type === EventType.ACTION_PRESS && detail.pressAction.id === PAUSE_ALL) {
                 taps.emit({ action: PAUSE_ALL })
             } else if (type === SERVICE_TIMEOUT) {
-                service.noteTimeout()
+                service.handleTimeout()
             } else if (type === EventType.DELIVERED && isAlarm(detail.notification)) {
                 // This is the only sign of an alarm that finds the service already running.
-                await answerAlarm()
+                await handleAlarm()
             }
         }
 
@@ -43,16 +43,21 @@ function createAndroidBackground(taps) {
         notifee.onBackgroundEvent(handleEvent)
         notifee.registerForegroundService((notification) => {
             if (isAlarm(notification)) {
-                answerAlarm()
+                handleAlarm()
             }
             return service.runTask()
         })
-        return registerSafetyNet(wake)
+        return registerSafetyNet(async () => {
+            await wake()
+            // If this task launched the process, expo-task-manager destroys the JavaScript runtime 2 s after it finishes.
+            // A service that outlived the runtime would hold its wake lock with nothing left to stop it.
+            await service.waitUntilStopped()
+        })
     }
 
     return {
-        keepAwake: service.want,
-        release: () => service.want(null),
+        keepAwake: service.setStatus,
+        release: () => service.setStatus(null),
         canWakeExactly: alarm.isAllowed,
         wakeAt: alarm.set,
         openAlarmSettings: () => notifee.openAlarmPermissionSettings(),

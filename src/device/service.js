@@ -3,45 +3,57 @@ import { createTurns } from '../util/turns.js'
 import { lifecycle } from './sensors.js'
 import { createServiceChannel, describeProgress } from './service-notification.js'
 
-/** Android's foreground service. It runs while the core wants it, and while a job passed to `holdDuring` lasts. */
+/** Android's foreground service. It runs while its status is not null, and while a job passed to `holdDuring` is pending. */
 export function createService() {
-    const inTurn = createTurns()
-    const taskEnders = []
-    let wantedStatus = null
+    const runSerially = createTurns()
+    const taskResolvers = []
+    const stopResolvers = []
+    let requestedStatus = null
     let holdCount = 0
-    let isOutOfTime = false
+    let isStarted = false
+    let hasTimedOut = false
 
-    async function startOrUpdate(status) {
+    async function startOrUpdateService(status) {
         await createServiceChannel()
-        // Android refuses a start from the background. The next call, or the next return to the app, tries again.
-        await notifee.displayNotification(describeProgress(status)).catch(() => {})
+        try {
+            await notifee.displayNotification(describeProgress(status))
+            isStarted = true
+        } catch {
+            // Android refuses a start from the background. The next status, or the next foreground event, retries it.
+        }
     }
 
-    async function applyWishes() {
-        if (wantedStatus && !isOutOfTime) {
-            await startOrUpdate(wantedStatus)
-            return
+    async function stopService() {
+        // A stop command would start a service that is not running.
+        if (taskResolvers.length > 0) {
+            await notifee.stopForegroundService()
+            taskResolvers.splice(0).forEach((resolve) => resolve())
         }
-        if (wantedStatus || holdCount > 0 || taskEnders.length === 0) {
-            return
-        }
-        await notifee.stopForegroundService()
-        taskEnders.splice(0).forEach((end) => end())
+        isStarted = false
+        stopResolvers.splice(0).forEach((resolve) => resolve())
     }
 
-    const settle = () => inTurn(applyWishes)
+    async function applyRequestedStatus() {
+        if (requestedStatus && !hasTimedOut) {
+            await startOrUpdateService(requestedStatus)
+        } else if (!requestedStatus && holdCount === 0) {
+            await stopService()
+        }
+    }
+
+    const syncService = () => runSerially(applyRequestedStatus)
 
     lifecycle.subscribe((state) => {
         if (state === 'foreground') {
-            isOutOfTime = false
-            settle()
+            hasTimedOut = false
+            syncService()
         }
     })
 
     return {
-        want(status) {
-            wantedStatus = status
-            return settle()
+        setStatus(status) {
+            requestedStatus = status
+            return syncService()
         },
         async holdDuring(job) {
             holdCount++
@@ -49,18 +61,24 @@ export function createService() {
                 await job()
             } finally {
                 holdCount--
-                await settle()
+                await syncService()
             }
         },
         /** The service's headless task. JavaScript timers run in the background only until it resolves. */
         runTask() {
-            const ended = new Promise((resolve) => taskEnders.push(resolve))
-            settle()
-            return ended
+            isStarted = true
+            const task = new Promise((resolve) => taskResolvers.push(resolve))
+            syncService()
+            return task
         },
-        /** Android has stopped the service after six hours, and allows no other until the app has been on the screen. */
-        noteTimeout() {
-            isOutOfTime = true
+        async waitUntilStopped() {
+            if (isStarted) {
+                await new Promise((resolve) => stopResolvers.push(resolve))
+            }
+        },
+        /** Android has stopped the service after six hours, and refuses a restart until the app has been in the foreground. */
+        handleTimeout() {
+            hasTimedOut = true
         },
     }
 }

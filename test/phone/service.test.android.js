@@ -1,4 +1,6 @@
 import { waitFor } from '@testing-library/react-native'
+import { BackgroundTaskResult } from 'expo-background-task'
+import { setImmediate as flushPromises } from 'node:timers/promises'
 import { nextEvent } from '../contract/support.js'
 import { NotifeeApiModule } from './fake/background.js'
 import { phone } from './fake/phone.js'
@@ -121,4 +123,26 @@ test('an alarm during a download wakes the core, and leaves the progress and the
     await until(() => expect(state.service.title).toBe(STATUS.title))
     expect(wake).toHaveBeenCalledTimes(1)
     expect(state.alarm.trigger.timestamp).toBe(next.at)
+})
+
+test('the periodic task does not finish until the service has stopped', async () => {
+    const { background, wake, finishWaking } = await setUpRunning()
+    finishWaking()
+    const onTaskFinished = jest.fn()
+    const periodicTask = phone.runPeriodicTask().then(onTaskFinished)
+    await until(() => expect(wake).toHaveBeenCalled())
+    await flushPromises()
+    expect(onTaskFinished).not.toHaveBeenCalled()
+
+    await background.release()
+    await periodicTask
+    expect(state.service).toBeNull()
+})
+
+test('the periodic task finishes when Android has refused to start the service', async () => {
+    const { background, finishWaking } = await setUp()
+    phone.setLifecycle('background')
+    await background.keepAwake(STATUS)
+    finishWaking()
+    expect(await phone.runPeriodicTask()).toBe(BackgroundTaskResult.Success)
 })
