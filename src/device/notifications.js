@@ -46,7 +46,6 @@ export function createNotifications(taps) {
     const inTurn = createTurns()
 
     function reportTap(response) {
-        // Android also reports any launch that carries extras, such as a share, as a response.
         const { action, taskId = null } = response?.notification.request.content.data ?? {}
         if (action === 'open') {
             Notifications.clearLastNotificationResponse()

@@ -40,5 +40,16 @@ const toLifecycle = (appState) => (['active', 'inactive'].includes(appState) ? '
 
 export const lifecycle = {
     read: async () => toLifecycle(AppState.currentState),
-    subscribe: (listener) => toUnsubscribe(AppState.addEventListener('change', (state) => listener(toLifecycle(state)))),
+    subscribe(listener) {
+        let previous = toLifecycle(AppState.currentState)
+        // "active" and "inactive" both map to 'foreground', and the core reconnects its transfers on that event.
+        function reportChange(appState) {
+            const current = toLifecycle(appState)
+            if (current !== previous) {
+                previous = current
+                listener(current)
+            }
+        }
+        return toUnsubscribe(AppState.addEventListener('change', reportChange))
+    },
 }

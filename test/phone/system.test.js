@@ -85,6 +85,16 @@ test('a prompt over the app is not the background', async () => {
     expect(await device.lifecycle.read()).toBe('foreground')
 })
 
+test('the inactive state of iOS emits no lifecycle event', async () => {
+    const { device, phone } = await createFixture()
+    const listener = jest.fn()
+    device.lifecycle.subscribe(listener)
+    for (const appState of ['inactive', 'active', 'inactive', 'background', 'active']) {
+        phone.setAppState(appState)
+    }
+    expect(listener.mock.calls).toEqual([['background'], ['foreground']])
+})
+
 test('a secret screen is guarded until it is not', async () => {
     const { device, phone } = await createFixture()
     await device.screen.setSecret(true)
