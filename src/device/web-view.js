@@ -1,5 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react'
 import { WebView as NativeWebView } from 'react-native-webview'
+import { isAndroid } from './platform.js'
 
 // The library hands a scheme outside this list to another app without asking us.
 const EVERY_ORIGIN = ['*']
@@ -9,13 +10,16 @@ const drawNothing = () => null
 
 export function WebView({ ref, url, script, style, onMessage, onRequest, onOpenWindow, onNavigate, onProgress, onError }) {
     const nativeRef = useRef(null)
-    const page = useRef({ url, hasCrashed: false })
+    const page = useRef({ url, hasFailed: false, hasCrashed: false })
+    const lastLoadedNavigation = useRef(null)
     const [{ source, viewNumber }, setTarget] = useState({ source: { uri: url }, viewNumber: 0 })
 
     useImperativeHandle(ref, () => {
         function load(uri) {
-            const { url: shownUrl, hasCrashed } = page.current
-            if (uri === shownUrl && !hasCrashed) {
+            const { url: currentUrl, hasFailed, hasCrashed } = page.current
+            // After a failed navigation WKWebView still holds the previous URL, so its `reload` would load that one.
+            const canReload = !hasCrashed && (isAndroid || !hasFailed)
+            if (uri === currentUrl && canReload) {
                 nativeRef.current.reload()
                 return
             }
@@ -41,13 +45,27 @@ export function WebView({ ref, url, script, style, onMessage, onRequest, onOpenW
         onNavigate?.({ url: shownUrl, title, canGoBack, canGoForward })
     }
 
+    function recordLoad({ nativeEvent }) {
+        page.current.hasFailed = false
+        lastLoadedNavigation.current = nativeEvent
+    }
+
+    function reportError({ nativeEvent }) {
+        page.current.hasFailed = true
+        onError?.(nativeEvent.description)
+    }
+
     function reportCrash() {
         page.current.hasCrashed = true
         onError?.(CRASH_DESCRIPTION)
     }
 
-    // This is iOS, which tells only the address. On Android our patch sends the whole message.
+    // iOS only: the event holds just the URL. On Android our patch sends the whole message through `onMessage`.
     function reportFile({ nativeEvent }) {
+        // iOS has reported the file's URL as a navigation, and emits no event when it cancels that navigation.
+        if (lastLoadedNavigation.current) {
+            reportNavigation(lastLoadedNavigation.current)
+        }
         const unknown = { userAgent: null, disposition: null, mimeType: null, sizeBytes: null }
         onMessage?.(JSON.stringify({ type: 'file', url: nativeEvent.downloadUrl, ...unknown }))
     }
@@ -76,7 +94,8 @@ export function WebView({ ref, url, script, style, onMessage, onRequest, onOpenW
             onOpenWindow={({ nativeEvent }) => onOpenWindow?.(nativeEvent.targetUrl)}
             onNavigationStateChange={reportNavigation}
             onLoadProgress={({ nativeEvent }) => onProgress?.(nativeEvent.progress)}
-            onError={({ nativeEvent }) => onError?.(nativeEvent.description)}
+            onLoad={recordLoad}
+            onError={reportError}
             onRenderProcessGone={reportCrash}
             onContentProcessDidTerminate={reportCrash}
         />
