@@ -1,6 +1,6 @@
 import { LIMIT } from '../constant.js'
 import { Failure } from '../failure.js'
-import { findLinks, parseLink } from './link.js'
+import { findLinks, parseLink, SPACED_FILE_LINK } from './link.js'
 
 const SERIES = /\[(\d{1,9})-(\d{1,9})\]/
 const QUOTED_CELL = /"[^"]*"/g
@@ -31,18 +31,37 @@ function expandSeries(link) {
     return links
 }
 
-/** A comma or a semicolon may be part of a link. It parts cells only where every row of a table has as many. */
-function spaceOutCells(text) {
-    const lines = text.split(/\r\n?|\n/)
-    const unquoted = lines.map((line) => line.replace(QUOTED_CELL, ''))
-    const separator = [';', ','].find((mark) => {
-        const countIn = (line) => line.split(mark).length - 1
-        const counts = new Set(unquoted.filter((_, index) => lines[index].includes('://')).map(countIn))
-        const hasHeader = unquoted.some((line, index) => !lines[index].includes('://') && counts.has(countIn(line)))
-        const endsAName = new RegExp(`\\.[a-z0-9]{2,5}${mark}|${mark}https?:`, 'i').test(text)
-        return counts.size === 1 && !counts.has(0) && (hasHeader || endsAName)
-    })
-    return separator ? text.replace(new RegExp(`("[^"\\n]*")|${separator}`, 'g'), (_, quoted) => quoted ?? ' ') : text
+/** A comma or a semicolon is legal inside a URL, so it counts as a delimiter only if `lines` look like a table. */
+function isCellDelimiter(delimiter, lines) {
+    const countCells = (line) => line.replace(QUOTED_CELL, '').split(delimiter).length
+    const linkRows = lines.filter((line) => line.includes('://'))
+    const cellCounts = new Set(linkRows.map(countCells))
+    const maxCellCount = Math.max(...cellCounts)
+    // In a sentence a space follows the delimiter.
+    const isHeaderRow = (line) => !line.includes('://') && countCells(line.replaceAll(`${delimiter} `, '')) >= maxCellCount
+    // The delimiter follows a file extension, unless as in `a.zip;jsessionid=1`, or precedes a URL.
+    const cellBoundary = new RegExp(`\\.[a-z0-9]{2,5}${delimiter}(?!\\w+=)|${delimiter}"?https?:`, 'i')
+    return lines.some(isHeaderRow) || (cellCounts.size === 1 && linkRows.some((row) => cellBoundary.test(row)))
+}
+
+function splitIntoCells(text) {
+    const lines = text.split(/[\r\n]+/)
+    const delimiter = [';', ','].find((candidate) => text.includes(candidate) && isCellDelimiter(candidate, lines)) ?? ''
+    return text.match(new RegExp(`"[^"\\n]*"|[^"\\t\\r\\n${delimiter}]+`, 'g')) ?? []
+}
+
+/** A generator, so that the caller can yield to the UI thread within one very long line. */
+function* iterateLinks(text) {
+    for (const cell of splitIntoCells(text).filter((candidate) => candidate.includes('://'))) {
+        const cellText = cell.replaceAll('"', '').trim()
+        if (cellText.includes(' ') && SPACED_FILE_LINK.test(cellText)) {
+            yield cellText
+        } else {
+            for (const word of cellText.split(/\s+/).filter((candidate) => candidate.includes('://'))) {
+                yield* findLinks(word)
+            }
+        }
+    }
 }
 
 /** Every different link in a pasted text, a text file or a spreadsheet's export. It awaits `breathe` between steps. */
@@ -51,10 +70,8 @@ export async function parseLinkList(text, breathe) {
         throw new Failure('list-too-large', { limitBytes: LIMIT.linkListLength })
     }
     const links = new Set()
-    for (const word of spaceOutCells(text)
-        .split(/\s+/)
-        .filter((each) => each.includes('://'))) {
-        for (const link of findLinks(word).flatMap(expandSeries)) {
+    for (const linkPattern of iterateLinks(text)) {
+        for (const link of expandSeries(linkPattern)) {
             refuseBeyondLimit(links.add(parseLink(link)).size)
             await breathe?.()
         }

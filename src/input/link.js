@@ -11,7 +11,7 @@ const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g
 const BARE_ADDRESS = /^([a-z0-9-]+\.)+[a-z]{2,}(:\d+)?\/\S*$/i
 const ENDS_LIKE_A_SENTENCE = /[.,;!"'>»”。]$/
 // A link copied from a file listing keeps its spaces: "https://host/My File.zip".
-const SPACED_FILE_LINK = /^https?:\/\/[^\s/]+\/(?!\S*\.[a-z][a-z0-9]{1,4}[,;.]? )[^?#:\t\r\n]*\.[a-z0-9]{2,5}$/i
+export const SPACED_FILE_LINK = /^https?:\/\/[^\s/]+\/(?!\S*\.[a-z][a-z0-9]{1,4}[,;.]? )[^?#:\t\r\n]*\.[a-z0-9]{2,5}$/i
 
 let finder
 
