@@ -1,19 +1,24 @@
-import { startTransition, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { useDebouncedCallback } from 'use-debounce'
 import { space } from '../theme.js'
 import { IconButton } from './button.js'
 import { Input } from './field.js'
 import { layout, Row } from './layout.js'
 
-/** Keeps the typed text to itself, so that a letter shows at once and a long list follows. */
+const SEARCH_DEBOUNCE_MS = 150
+
+/** `onSearch` is debounced, so that filtering a long list does not delay a keystroke. */
 export function SearchBar({ label, onSearch, onClose }) {
     const { t } = useTranslation()
     const [text, setText] = useState('')
 
-    function type(typed) {
-        setText(typed)
-        startTransition(() => onSearch(typed))
+    const search = useDebouncedCallback(onSearch, SEARCH_DEBOUNCE_MS)
+
+    function handleChange(nextText) {
+        setText(nextText)
+        search(nextText)
     }
 
     return (
@@ -24,7 +29,7 @@ export function SearchBar({ label, onSearch, onClose }) {
                 inputMode="search"
                 autoFocus={Boolean(onClose)}
                 value={text}
-                onChange={type}
+                onChange={handleChange}
                 style={layout.fill}
             />
             {onClose ? <IconButton icon="close" label={t('common.closeSearch')} onPress={onClose} /> : null}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { List } from '../../../comp/list.js'
 import { SearchBar } from '../../../comp/search-bar.js'
@@ -71,9 +71,8 @@ export function DownloadsPage({ isShown, shownTaskId }) {
     const labelled = useLabelFilter(tasks)
     const found = useMemo(() => searchTasks(labelled, query ?? ''), [labelled, query])
     const byTab = useMemo(() => splitIntoTabs(found), [found])
-    const listedTab = useDeferredValue(tab)
-    const shown = useMemo(() => SORTS[sort](byTab[listedTab]), [byTab, listedTab, sort])
-    const empty = useEmptyState({ hasTasks: tasks.length > 0, isFiltered: found !== tasks, byTab, tab: listedTab, setTab })
+    const shown = useMemo(() => SORTS[sort](byTab[tab]), [byTab, tab, sort])
+    const empty = useEmptyState({ hasTasks: tasks.length > 0, isFiltered: found !== tasks, byTab, tab, setTab })
 
     const endSelection = () => setSelection(null)
     const endSearch = () => setQuery(null)
@@ -122,7 +121,7 @@ export function DownloadsPage({ isShown, shownTaskId }) {
             <Tabs tabs={tabs} value={tab} onChange={setTab} />
             <List
                 items={shown}
-                view={`${listedTab} ${sort} ${query}`}
+                view={`${tab} ${sort} ${query}`}
                 extraData={selection}
                 renderItem={({ id }) => (
                     <TaskRow id={id} isSelected={selection?.has(id)} onPress={onPress} onLongPress={onLongPress} />
