@@ -19,7 +19,13 @@ export function BottomBar({ items, value, onChange }) {
                         onPress={() => onChange(item.value)}
                     >
                         <Icon name={item.icon} size={24} tone={tone} />
-                        <Caption tone={tone} isStrong={item.value === value} lines={1} maxFontSizeMultiplier={1.1}>
+                        <Caption
+                            tone={tone}
+                            isStrong={item.value === value}
+                            lines={1}
+                            maxFontSizeMultiplier={1}
+                            style={styles.title}
+                        >
                             {item.title}
                         </Caption>
                     </Touchable>
@@ -31,5 +37,7 @@ export function BottomBar({ items, value, onChange }) {
 
 const styles = StyleSheet.create({
     bar: { borderTopWidth: space.rule, borderColor: color.accentDark, backgroundColor: color.page },
-    item: { flexGrow: 1, minWidth: 56, minHeight: 62, gap: space.rule },
+    item: { flex: 1, minHeight: 62, gap: space.rule },
+    // Keeps "Downloads" within a fifth of a screen 320 wide.
+    title: { letterSpacing: -0.3 },
 })

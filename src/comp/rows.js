@@ -5,31 +5,31 @@ import { Column, layout } from './layout.js'
 import { Caption, Text } from './text.js'
 import { Touchable } from './touchable.js'
 
-function RowShell({ icon, iconTone, tone, title, detail, children, ...props }) {
+function RowShell({ icon, iconTone, tone, title, detail, value, children, ...props }) {
     const Shell = props.onPress ? Touchable : View
     return (
         <Shell style={styles.row} {...props}>
             {icon ? <Icon name={icon} size={20} tone={iconTone ?? tone ?? 'dim'} /> : null}
-            <Column gap={space.rule} style={styles.words}>
+            <Column gap={space.rule} style={value ? styles.titleBesideValue : layout.fill}>
                 <Text tone={tone} lines={2}>
                     {title}
                 </Text>
                 {detail ? <Caption lines={4}>{detail}</Caption> : null}
             </Column>
+            {value ? (
+                <Text tone="dim" lines={1} ellipsizeMode="middle" style={styles.value}>
+                    {value}
+                </Text>
+            ) : null}
             {children}
         </Shell>
     )
 }
 
 /** A line of a list or a menu. `mark` is the icon at its end, a chevron unless given. */
-export function ItemRow({ value, mark = 'chevron-right', ...props }) {
+export function ItemRow({ mark = 'chevron-right', ...props }) {
     return (
         <RowShell {...props}>
-            {value ? (
-                <Text tone="dim" lines={1} style={styles.value}>
-                    {value}
-                </Text>
-            ) : null}
             {mark && props.onPress ? (
                 <Icon name={mark} size={20} tone={mark === 'chevron-right' ? 'dim' : 'accent'} />
             ) : null}
@@ -79,8 +79,8 @@ const styles = StyleSheet.create({
         borderBottomWidth: 1,
         borderColor: color.raised,
     },
-    words: { flexGrow: 1, flexShrink: 1 },
-    value: { maxWidth: '50%', flexShrink: 0 },
+    titleBesideValue: { maxWidth: '60%' },
+    value: { flex: 1, textAlign: 'right' },
     switch: { width: 44, padding: 3, borderRadius: space.radius, backgroundColor: color.track },
     switchOn: { backgroundColor: color.accent, alignItems: 'flex-end' },
     knob: { width: 20, height: 20, borderRadius: space.tight, backgroundColor: color.dim },

@@ -1,15 +1,17 @@
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect } from 'react'
 import { BackHandler, Platform } from 'react-native'
+import { useStableCallback } from './use-stable-callback.js'
 
-/** While `onBack` is given, Android's back button calls it and does nothing else. The latest to ask wins. */
+/** While `onBack` is truthy, Android's back button calls it and nothing else. The latest subscriber takes priority. */
 export function useBackButton(onBack) {
-    const isWanted = Boolean(onBack) && Platform.OS === 'android'
-    const answer = useEffectEvent(() => {
+    const isEnabled = Boolean(onBack) && Platform.OS === 'android'
+    const handleBackPress = useStableCallback(() => {
         onBack()
         return true
     })
+
     useEffect(() => {
-        const subscription = isWanted ? BackHandler.addEventListener('hardwareBackPress', () => answer()) : null
+        const subscription = isEnabled ? BackHandler.addEventListener('hardwareBackPress', handleBackPress) : null
         return () => subscription?.remove()
-    }, [isWanted])
+    }, [isEnabled, handleBackPress])
 }

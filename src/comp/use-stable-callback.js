@@ -1,6 +1,9 @@
 import { useCallback, useLayoutEffect, useRef } from 'react'
 
-/** A function that never changes and always calls the latest `callback`, so that memoised rows need not redraw for it. */
+/**
+ * A function with a stable identity that calls the latest `callback`. It also replaces useEffectEvent, which React 19.2
+ * does not update inside a memo component.
+ */
 export function useStableCallback(callback) {
     const latest = useRef(callback)
     useLayoutEffect(() => {

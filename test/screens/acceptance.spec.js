@@ -58,6 +58,7 @@ test('4. portions 0-50% and 50-100% join into the whole file', async ({ app }) =
     await app.press('From downloads')
     await app.press(/bytes-1500000-/, 'checkbox')
     await app.press(/bytes-0-/, 'checkbox')
+    await app.press('Add')
     await app.press('Join')
 
     await app.expectText('Joined into atlas.pdf')

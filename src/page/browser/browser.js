@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSnapshot } from 'valtio'
@@ -6,6 +6,7 @@ import { Layer } from '../../comp/layer.js'
 import { layout } from '../../comp/layout.js'
 import { useBackButton } from '../../comp/use-back-button.js'
 import { useDialogs } from '../../comp/use-dialogs.js'
+import { useStableCallback } from '../../comp/use-stable-callback.js'
 import { useSettingEditors } from '../settings/use-setting-editors.js'
 import { useCopy } from '../shared/use-copy.js'
 import { useCore } from '../shared/use-core.js'
@@ -24,7 +25,7 @@ function useOffers(isShown) {
     const go = useGo()
     const [isMenuOpen, setIsMenuOpen] = useState(false)
 
-    const answer = useEffectEvent(async ({ kind, draft }) => {
+    const handleOffer = useStableCallback(async ({ kind, draft }) => {
         if (kind === 'file') {
             return go.toAdd(draft)
         }
@@ -38,8 +39,8 @@ function useOffers(isShown) {
         setIsMenuOpen(false)
     })
     useEffect(
-        () => (isShown && !isMenuOpen ? browser.onOffer((offer) => answer(offer)) : undefined),
-        [browser, isShown, isMenuOpen],
+        () => (isShown && !isMenuOpen ? browser.onOffer(handleOffer) : undefined),
+        [browser, isShown, isMenuOpen, handleOffer],
     )
 }
 

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSnapshot } from 'valtio'
-import { Buttons } from '../../comp/button.js'
 import { Sheet } from '../../comp/sheet.js'
 import { useDialogs } from '../../comp/use-dialogs.js'
 import { useCore } from '../shared/use-core.js'
 import { PageRow } from './page-row.js'
 
-export function TabSheet({ controls, close }) {
+export function TabSheet({ close }) {
     const { t } = useTranslation()
     const { browser } = useCore()
     const dialogs = useDialogs()
@@ -19,9 +18,9 @@ export function TabSheet({ controls, close }) {
         close()
         dialogs.attempt(action)
     }
-    const pageActions = [
-        { title: t('browser.reload'), icon: 'refresh', onPress: closeAnd(controls.reload) },
-        {
+    const actions = [
+        { title: t('browser.newTab'), icon: 'plus', kind: 'main', onPress: closeAnd(browser.openTab) },
+        active.url && {
             title: isBookmarked ? t('browser.bookmarked') : t('browser.bookmark'),
             icon: isBookmarked ? 'star' : 'star-outline',
             onPress: () => dialogs.attempt(() => browser.toggleBookmark(active)),
@@ -29,12 +28,7 @@ export function TabSheet({ controls, close }) {
     ]
 
     return (
-        <Sheet
-            title={t('browser.tabsTitle')}
-            actions={[{ title: t('browser.newTab'), icon: 'plus', kind: 'main', onPress: closeAnd(browser.openTab) }]}
-            onClose={close}
-        >
-            {active.url ? <Buttons items={pageActions} /> : null}
+        <Sheet title={t('browser.tabsTitle')} actions={actions} onClose={close}>
             <View>
                 {tabs.map(({ id, url, title }) => (
                     <PageRow

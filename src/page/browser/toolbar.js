@@ -4,46 +4,17 @@ import { StyleSheet, View } from 'react-native'
 import { useSnapshot } from 'valtio'
 import { listVideos } from '../../browser/media-actions.js'
 import { IconButton } from '../../comp/button.js'
-import { Input } from '../../comp/field.js'
-import { Icon } from '../../comp/icon.js'
 import { layout, Row } from '../../comp/layout.js'
 import { ProgressBar } from '../../comp/progress-bar.js'
 import { Text } from '../../comp/text.js'
 import { useDialogs } from '../../comp/use-dialogs.js'
 import { color, space } from '../../theme.js'
-import { hostOf } from '../../util/url.js'
 import { useCore } from '../shared/use-core.js'
 import { useGo } from '../shared/use-go.js'
+import { AddressBar } from './address-bar.js'
 import { MediaSheet } from './media-sheet.js'
 import { TabSheet } from './tab-sheet.js'
 import { useTab } from './use-tab.js'
-
-function AddressBar({ url, onVisit }) {
-    const { t } = useTranslation()
-    const [typed, setTyped] = useState(null)
-    const isSecure = url?.startsWith('https:')
-    const mark = url && typed === null && (
-        <View role="img" aria-label={isSecure ? t('browser.secure') : t('browser.insecure')} style={styles.mark}>
-            <Icon name={isSecure ? 'lock' : 'lock-open-variant-outline'} size={14} tone="dim" />
-        </View>
-    )
-    return (
-        <Input
-            label={t('browser.address')}
-            placeholder={t('browser.placeholder')}
-            inputMode="url"
-            enterKeyHint="go"
-            selectTextOnFocus
-            value={typed ?? hostOf(url)}
-            before={mark}
-            style={layout.fill}
-            onChange={setTyped}
-            onFocus={() => setTyped(url ?? '')}
-            onBlur={() => setTyped(null)}
-            onSubmitEditing={() => typed?.trim() && onVisit(typed)}
-        />
-    )
-}
 
 function Count({ count, tone, style }) {
     return (
@@ -64,39 +35,56 @@ export function Toolbar({ tabId, controls }) {
     const { url, progress, canGoForward, media } = useTab(tabId)
     const videoCount = listVideos(media).length
     const isLoading = progress < 1
+    const [typedAddress, setTypedAddress] = useState(null)
+    const isEditingAddress = typedAddress !== null
 
     async function showVideos() {
         const draft = await dialogs.open((close) => <MediaSheet tabId={tabId} close={close} />)
         return draft && go.toAdd(draft)
     }
-    const showTabs = () => dialogs.open((close) => <TabSheet controls={controls} close={close} />)
+    const showTabs = () => dialogs.open((close) => <TabSheet close={close} />)
 
     return (
         <View>
-            <Row gap={0} style={styles.toolbar}>
-                <IconButton icon="chevron-left" label={t('browser.back')} isDisabled={!url} onPress={controls.goBack} />
-                {canGoForward ? (
-                    <IconButton icon="chevron-right" label={t('browser.forward')} onPress={controls.goForward} />
-                ) : (
-                    <IconButton
-                        icon={isLoading ? 'close' : 'refresh'}
-                        label={isLoading ? t('browser.stop') : t('browser.reload')}
-                        isDisabled={!url}
-                        onPress={isLoading ? controls.stop : controls.reload}
-                    />
+            <Row gap={0} style={[styles.toolbar, isEditingAddress && layout.gutters]}>
+                {isEditingAddress ? null : (
+                    <>
+                        <IconButton
+                            icon="chevron-left"
+                            label={t('browser.back')}
+                            isDisabled={!url}
+                            onPress={controls.goBack}
+                        />
+                        <IconButton
+                            icon="chevron-right"
+                            label={t('browser.forward')}
+                            isDisabled={!canGoForward}
+                            onPress={controls.goForward}
+                        />
+                    </>
                 )}
-                <AddressBar key={tabId} url={url} onVisit={controls.visit} />
-                <IconButton label={t('browser.tabs', { count: tabCount })} onPress={showTabs}>
-                    <Count count={tabCount} style={styles.tabCount} />
-                </IconButton>
-                <IconButton
-                    icon="download"
-                    tone={videoCount > 0 ? 'accent' : 'dim'}
-                    label={t('media.button', { count: videoCount })}
-                    onPress={showVideos}
-                >
-                    {videoCount > 0 ? <Count count={videoCount} tone="onAccent" style={styles.badge} /> : null}
-                </IconButton>
+                <AddressBar
+                    url={url}
+                    isLoading={isLoading}
+                    typedText={typedAddress}
+                    controls={controls}
+                    onChangeText={setTypedAddress}
+                />
+                {isEditingAddress ? null : (
+                    <>
+                        <IconButton label={t('browser.tabs', { count: tabCount })} onPress={showTabs}>
+                            <Count count={tabCount} style={styles.tabCount} />
+                        </IconButton>
+                        <IconButton
+                            icon="download"
+                            tone={videoCount > 0 ? 'accent' : 'dim'}
+                            label={t('media.button', { count: videoCount })}
+                            onPress={showVideos}
+                        >
+                            {videoCount > 0 ? <Count count={videoCount} tone="onAccent" style={styles.badge} /> : null}
+                        </IconButton>
+                    </>
+                )}
             </Row>
             <View style={styles.progress}>
                 {isLoading ? <ProgressBar label={t('browser.loading')} fraction={progress} height={space.rule} /> : null}
@@ -108,7 +96,6 @@ export function Toolbar({ tabId, controls }) {
 const styles = StyleSheet.create({
     toolbar: { paddingVertical: space.tight },
     progress: { height: space.rule },
-    mark: { marginLeft: space.gap, marginRight: -space.gap },
     tabCount: { minWidth: 24, height: 24, borderWidth: space.rule, borderRadius: space.radius, borderColor: color.text },
     badge: {
         position: 'absolute',

@@ -8,10 +8,11 @@ import { ListItem } from '../../comp/list.js'
 import { ProgressBar } from '../../comp/progress-bar.js'
 import { checkboxIcon } from '../../comp/rows.js'
 import { Caption, Text } from '../../comp/text.js'
-import { joinFacts } from '../../locale/format.js'
+import { isHeldBySchedule } from '../../download/task.js'
 import { color, space } from '../../theme.js'
 import { LabelChip } from '../shared/labels.js'
 import { useTask } from '../shared/use-core.js'
+import { NextRun } from './next-run.js'
 import {
     describeSize,
     describeStatus,
@@ -35,7 +36,7 @@ export const TaskRow = memo(function TaskRow({ id, isSelected, onPress, onLongPr
     const hasFailed = task.state === 'failed'
     const main = !isSelecting && actions.main(task)
     const trouble = describeTrouble(task)
-    const isSingle = task.state === 'running' && task.notes.includes('one-connection')
+    const isSingleConnection = task.state === 'running' && task.notes.includes('one-connection')
 
     return (
         <ListItem
@@ -60,13 +61,13 @@ export const TaskRow = memo(function TaskRow({ id, isSelected, onPress, onLongPr
                 </Row>
                 <ProgressBar fraction={task.step?.fraction ?? fractionOf(task)} tone={toneOf(task)} />
                 <Row isSpread gap={0} style={styles.facts}>
-                    <Caption isTabular>
-                        {joinFacts(describeSize(task), isSingle && t('task.connections', { count: 1 }))}
-                    </Caption>
+                    <Caption isTabular>{describeSize(task)}</Caption>
                     <Caption isTabular tone={toneOf(task) === 'bad' ? 'bad' : 'dim'}>
                         {describeStatus(task)}
                     </Caption>
                 </Row>
+                {isSingleConnection ? <Caption>{t('note.one-connection.0')}</Caption> : null}
+                {isHeldBySchedule(task) ? <NextRun task={task} /> : null}
                 {trouble ? <Caption tone={hasFailed ? 'bad' : 'dim'}>{trouble}</Caption> : null}
             </Column>
         </ListItem>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Notice } from '../../../comp/notice.js'
 import { useDialogs } from '../../../comp/use-dialogs.js'
+import { isHeldBySchedule } from '../../../download/task.js'
 import { nextPortion } from '../../../file/portion.js'
 import { formatPortion } from '../../../locale/format.js'
 import { hostOf } from '../../../util/url.js'
@@ -9,6 +10,7 @@ import { ProblemNotice } from '../../shared/problem-notice.js'
 import { useCopy } from '../../shared/use-copy.js'
 import { useCore } from '../../shared/use-core.js'
 import { useGo } from '../../shared/use-go.js'
+import { NextRun } from '../next-run.js'
 import { describeSize, describeStatus, describeTrouble, isStorageProblem } from '../task-status.js'
 import { useTaskActions } from '../use-task-actions.js'
 import { useHashActions } from './use-hash-actions.js'
@@ -101,6 +103,7 @@ export function TaskNotices({ task }) {
     }
     return (
         <>
+            {isHeldBySchedule(task) ? <NextRun task={task} /> : null}
             {task.error ? <FailureNotice task={task} /> : null}
             {task.retry ? <Notice title={describeTrouble(task)} text={describeStatus(task)} /> : null}
             {task.actualHash ? <HashNotice task={task} /> : null}
