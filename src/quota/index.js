@@ -4,7 +4,7 @@ import { createQuotaActions } from './quota-actions.js'
 import { createQuotaState } from './quota-state.js'
 
 export function createQuota({ device: { clock } }, { collections }) {
-    const states = createQuotaState(clock, collections.quota)
+    const states = createQuotaState(collections.quota)
     const actions = createQuotaActions(clock, states)
     const cleanUps = createCleanUps()
     return {

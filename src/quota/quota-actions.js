@@ -1,50 +1,76 @@
+import { DAY_MS } from '../constant.js'
 import { Failure } from '../failure.js'
 import { parseSize, UNIT_BYTES } from '../input/number.js'
-import { toInstant } from '../util/wall-time.js'
-import { periodAround, periodStartOf } from './period.js'
+import { sumOf } from '../util/list.js'
+import { formatWallDate, MAX_TIME_ZONE_SHIFT_MS, toInstant, toWall } from '../util/wall-time.js'
+import { getPeriodBounds } from './period.js'
 
+const USAGE_RETENTION_MS = 32 * DAY_MS
+
+/** Usage is recorded per local date, so that changing the period or the time zone neither drops nor adds any. */
 export function createQuotaActions(clock, { saved, state }) {
     // Every packet is counted, which is too often to go through the proxy.
     let uncountedBytes = 0
     let allowedBytes = Infinity
 
-    /** Adds up what has arrived, and starts a new period when it is due. */
-    function settle() {
-        const periodStart = periodStartOf(saved.period, clock.now())
-        // A clock that moves back, as on a flight west, gives no fresh allowance.
-        saved.usedBytes = periodStart > saved.periodStart ? 0 : saved.usedBytes + uncountedBytes
-        saved.periodStart = periodStart
+    function addUsage(date, byteCount) {
+        if (byteCount > 0) {
+            saved.bytesByDate[date] = (saved.bytesByDate[date] ?? 0) + byteCount
+        }
+    }
+
+    /** Drops expired dates. Usage recorded while the clock was wrongly in the future is moved to the current date. */
+    function pruneUsage(wallTime) {
+        const oldestDate = formatWallDate(wallTime - USAGE_RETENTION_MS)
+        const newestDate = formatWallDate(wallTime + MAX_TIME_ZONE_SHIFT_MS)
+        for (const [date, byteCount] of Object.entries(saved.bytesByDate)) {
+            if (date > newestDate) {
+                addUsage(formatWallDate(wallTime), byteCount)
+            }
+            if (date < oldestDate || date > newestDate) {
+                delete saved.bytesByDate[date]
+            }
+        }
+    }
+
+    /** Records the bytes received since the last call, and recomputes the current period's usage. */
+    function updateUsage() {
+        const wallTime = toWall(clock.now())
+        addUsage(formatWallDate(wallTime), uncountedBytes)
         uncountedBytes = 0
+        pruneUsage(wallTime)
+        saved.periodStart = formatWallDate(getPeriodBounds(saved.period, wallTime).start)
+        const periodDates = Object.keys(saved.bytesByDate).filter((date) => date >= saved.periodStart)
+        saved.usedBytes = sumOf(periodDates, (date) => saved.bytesByDate[date])
         allowedBytes = (saved.limitBytes ?? Infinity) - saved.usedBytes
         state.isSpent = allowedBytes <= 0
     }
 
     return {
-        settle,
+        settle: updateUsage,
         remainingBytes: () => allowedBytes - uncountedBytes,
-        nextResetAt: () => toInstant(periodAround(saved.period, clock.now()).end, clock.now()),
+        nextResetAt: () => toInstant(getPeriodBounds(saved.period, toWall(clock.now())).end, clock.now()),
 
         count(byteCount) {
             uncountedBytes += byteCount
             if (uncountedBytes >= allowedBytes) {
-                settle()
+                updateUsage()
             }
         },
 
-        /** An empty amount means no limit. */
+        /** An empty `amount` means no limit. */
         setLimit({ amount, unit }) {
             const limitBytes = amount.trim() === '' ? null : parseSize(amount, UNIT_BYTES[unit])
             if (limitBytes === 0) {
                 throw new Failure('quota-zero')
             }
             saved.limitBytes = limitBytes
-            settle()
+            updateUsage()
         },
 
-        /** What was used stays counted, as some of it belongs to the new period too. */
         setPeriod(period) {
-            settle()
-            Object.assign(saved, { period, periodStart: periodStartOf(period, clock.now()) })
+            saved.period = period
+            updateUsage()
         },
     }
 }

@@ -1,7 +1,10 @@
-import { DAY_MS, MINUTE_MS } from '../constant.js'
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../constant.js'
 
 // A wall time is what the clock on the wall shows, counted in milliseconds as if it were UTC. Every day has 24 hours in it,
 // and turning an instant into one is never ambiguous. Engines differ on the other direction, so it is decided here.
+
+// UTC offsets range from -12 to +14 hours.
+export const MAX_TIME_ZONE_SHIFT_MS = 26 * HOUR_MS
 
 const offsetAt = (instant) => -new Date(instant).getTimezoneOffset() * MINUTE_MS
 
@@ -19,6 +22,8 @@ export function toInstant(wall, now) {
 export const startOfWallDay = (wall) => Math.floor(wall / DAY_MS) * DAY_MS
 
 export const weekdayOf = (wall) => new Date(wall).getUTCDay()
+
+export const formatWallDate = (wall) => new Date(wall).toISOString().slice(0, 10)
 
 export const timeOfWall = (wall) => new Date(wall).toISOString().slice(11, 16)
 
