@@ -1,4 +1,5 @@
 import { LIMIT } from '../constant.js'
+import { isRunning } from '../download/task.js'
 import { readFields } from '../input/fields.js'
 import { parseName } from '../input/name.js'
 import { checkWithin } from '../input/number.js'
@@ -14,6 +15,22 @@ export function createQueueActions(core, queues) {
             queue.order = [...queue.order.filter((id) => !moving.has(id)), ...(queue === target ? moving : [])]
         }
         moving.forEach((id) => core.download.update(id, { queueId: target?.id ?? null }))
+    }
+
+    /** Whether the queue itself, or one of its schedules, keeps its tasks from running. */
+    function isQueueBlocked(id) {
+        const schedules = core.schedule.listEnabledForTarget(id)
+        const allowsRun = ({ run, wifiOnly }) => run && (!wifiOnly || core.sensor.state.network === 'wifi')
+        return !queues.get(id).active || (schedules.length > 0 && !schedules.some(allowsRun))
+    }
+
+    /** Pauses the queue's tasks that nothing else would keep from starting. A task's own schedule still applies. */
+    function pauseBlockedTasks(queueId) {
+        const pendingSchedules = core.schedule.saved.items.filter(({ enabled, run }) => enabled && !run)
+        const scheduledIds = new Set(pendingSchedules.map(({ targetId }) => targetId))
+        const isBlocked = (task) => task.queueId === queueId && !isRunning(task) && !scheduledIds.has(task.id)
+        const blockedTasks = core.download.list().filter(isBlocked)
+        core.download.pause(blockedTasks.map(({ id }) => id))
     }
 
     return {
@@ -46,11 +63,11 @@ export function createQueueActions(core, queues) {
             queues.get(id).active = false
         },
 
-        /** Its tasks stay in the list. Those that it was holding back are paused, so that they do not all start. */
+        /** Its tasks stay in the list. Those that it was blocking are paused, so that they do not all start. */
         remove(id) {
-            const members = core.download.list().filter(({ queueId }) => queueId === id)
-            const held = members.filter(({ waitingFor }) => ['queue', 'schedule', 'wifi'].includes(waitingFor))
-            core.download.pause(held.map((task) => task.id))
+            if (isQueueBlocked(id)) {
+                pauseBlockedTasks(id)
+            }
             assign(queues.get(id).order.filter(core.download.get), null)
             core.schedule.forgetTargets([id])
             queues.removeWhere((queue) => queue.id === id)

@@ -1,64 +1,96 @@
-import { MINUTE_MS } from '../constant.js'
-import { isUnfinished } from '../download/task.js'
+import { isUnfinished, wantsToRun } from '../download/task.js'
 import { Failure } from '../failure.js'
 import { readFields } from '../input/fields.js'
 import { parseTime } from '../input/time.js'
 import { toInstant, toWall } from '../util/wall-time.js'
-import { advance, nextStart, stopAfter } from './occurrence.js'
+import { createInitialTiming, createRun, getTimingChanges, isRepeating, nextStart, rescheduleRun } from './occurrence.js'
 
 export function createScheduleActions(core, schedules) {
     const { clock } = core.device
-    const wallNow = () => toWall(clock.now())
-    const enabledOnes = () => schedules.saved.items.filter(({ enabled }) => enabled)
-    const enabledFor = (targetId) => enabledOnes().filter((schedule) => schedule.targetId === targetId)
-    const queueOf = ({ targetType, targetId }) => targetType === 'queue' && core.queue.get(targetId)
-    const tasksOf = (schedule) => (queueOf(schedule)?.order ?? [schedule.targetId]).map(core.download.get).filter(Boolean)
-    // A start in the current minute still counts.
-    const armed = () => ({ handledUntil: wallNow() - MINUTE_MS, hasHadItsTurn: false, isMissed: false, run: null })
+    const getWallTime = () => toWall(clock.now())
+    const listEnabled = () => schedules.saved.items.filter(({ enabled }) => enabled)
+    const listEnabledForTarget = (targetId) => listEnabled().filter((schedule) => schedule.targetId === targetId)
+    const getTargetQueue = ({ targetType, targetId }) => (targetType === 'queue' ? core.queue.get(targetId) : undefined)
+    const getTargetTask = ({ targetType, targetId }) => (targetType === 'task' ? core.download.get(targetId) : undefined)
+    const listTaskIds = (schedule) => getTargetQueue(schedule)?.order ?? [schedule.targetId]
+
+    function hasTask(schedule, predicate) {
+        return listTaskIds(schedule).some((id) => {
+            const task = core.download.get(id)
+            return task !== undefined && !task.removal && predicate(task)
+        })
+    }
 
     function beginRun(schedule, run) {
         Object.assign(schedule, { run, isMissed: false })
-        Object.assign(queueOf(schedule) || {}, { active: true })
-        tasksOf(schedule).forEach(
-            ({ id, skipsSchedule }) => skipsSchedule && core.download.update(id, { skipsSchedule: false }),
-        )
+        const queue = getTargetQueue(schedule)
+        if (queue) {
+            queue.active = true
+        }
+        listTaskIds(schedule)
+            .filter((id) => core.download.get(id)?.skipsSchedule)
+            .forEach((id) => core.download.update(id, { skipsSchedule: false }))
     }
 
-    /** Whatever a schedule was holding back stays stopped when the schedule goes, and does not start by surprise. */
-    function letGo(schedule) {
-        const wasHolding = schedule.enabled && !schedule.run
-        Object.assign(schedule, { enabled: false, run: null })
-        if (!wasHolding || enabledFor(schedule.targetId).length > 0) {
-            return
+    const beginRunNow = (schedule) => beginRun(schedule, createRun(schedule, getWallTime()))
+
+    function closeIdleQueueSchedule(schedule) {
+        if (schedule.hasHadItsTurn && !schedule.run?.stopsAt && !hasTask(schedule, isUnfinished)) {
+            // It has no next start, so tasks added later would wait for ever.
+            Object.assign(schedule, { enabled: false, isMissed: false, run: null })
+        } else if (schedule.run?.stopsAt === null && !hasTask(schedule, isRepeating(schedule) ? wantsToRun : isUnfinished)) {
+            // A run without a stop time ends with its work, so that tasks added later wait for the next start.
+            schedule.run = null
         }
-        if (queueOf(schedule)) {
-            core.queue.deactivate(schedule.targetId)
-        } else {
-            core.download.pause([schedule.targetId])
+    }
+
+    function updateTiming(schedule, wallTime) {
+        const changes = getTimingChanges(schedule, wallTime)
+        Object.assign(schedule, changes)
+        if (changes.run) {
+            beginRun(schedule, changes.run)
+        }
+        if (getTargetQueue(schedule)) {
+            closeIdleQueueSchedule(schedule)
         }
     }
 
     function catchUp() {
-        const wall = wallNow()
-        schedules.removeWhere(
-            ({ targetType, targetId }) => targetType === 'task' && core.download.get(targetId)?.state === 'completed',
-        )
-        for (const schedule of enabledOnes()) {
-            const { run } = Object.assign(schedule, advance(schedule, wall))
-            if (run && schedule.handledUntil === wall) {
-                beginRun(schedule, run)
-            }
-            // With no stop time a run lasts until its work is done, so that what is added later waits for the next one.
-            if (run?.stopsAt === null && queueOf(schedule) && !tasksOf(schedule).some(isUnfinished)) {
-                schedule.run = null
-            }
+        const wallTime = getWallTime()
+        schedules.removeWhere((schedule) => getTargetTask(schedule)?.state === 'completed')
+        listEnabled().forEach((schedule) => updateTiming(schedule, wallTime))
+    }
+
+    /** A target that only `schedule` was blocking is stopped, so that disabling the schedule does not start it. */
+    function disableSchedule(schedule) {
+        const wasBlocking = schedule.enabled && !schedule.run
+        Object.assign(schedule, { enabled: false, run: null })
+        if (!wasBlocking || listEnabledForTarget(schedule.targetId).length > 0) {
+            return
+        }
+        if (getTargetQueue(schedule)) {
+            core.queue.deactivate(schedule.targetId)
+        } else if (!getTargetTask(schedule)?.skipsSchedule) {
+            core.download.pause([schedule.targetId])
         }
     }
 
-    function readSchedule(input) {
-        return readFields({
+    /** A target task is resumed, because a schedule never starts a task that is paused. */
+    function enableSchedule(schedule) {
+        Object.assign(schedule, createInitialTiming(getWallTime()), { enabled: true })
+        const task = getTargetTask(schedule)
+        if (task) {
+            core.download.update(task.id, { skipsSchedule: false })
+            core.download.resume([task.id])
+        }
+        updateTiming(schedule, getWallTime())
+    }
+
+    function parseSchedule(input) {
+        const { targetType, wifiOnly = false, labelId = null, repeatDays = [] } = input
+        const validatedFields = readFields({
             targetId() {
-                if (!queueOf(input) && !core.download.get(input.targetId)) {
+                if (!getTargetQueue(input) && !getTargetTask(input)) {
                     throw new Failure('target-missing')
                 }
                 return input.targetId
@@ -72,46 +104,43 @@ export function createScheduleActions(core, schedules) {
                 return stopAt
             },
         })
+        return { ...validatedFields, targetType, wifiOnly, labelId, repeatDays: [...repeatDays].sort() }
     }
-
-    const startNow = (schedule) => beginRun(schedule, { stopsAt: stopAfter(schedule, wallNow()) })
 
     return {
         catchUp,
-        startNow: (id) => startNow(schedules.get(id)),
+        listEnabledForTarget,
+        startNow: (id) => beginRunNow(schedules.get(id)),
 
         save(input) {
-            const { targetType, wifiOnly = false, labelId = null, repeatDays = [] } = input
-            const fields = { ...readSchedule(input), targetType, wifiOnly, labelId, repeatDays: [...repeatDays].sort() }
-            const old = schedules.get(input.id)
-            const startOf = (schedule) => [schedule.targetId, schedule.startAt, ...schedule.repeatDays].join()
-            const keepsRunning = old?.run && startOf(old) === startOf(fields)
-            if (old && old.targetId !== fields.targetId) {
-                letGo(old)
+            const fields = parseSchedule(input)
+            const existing = schedules.get(input.id)
+            const getStartKey = ({ targetId, startAt, repeatDays }) => [targetId, startAt, ...repeatDays].join()
+            const continuedRun = existing && getStartKey(existing) === getStartKey(fields) ? existing.run : null
+            if (existing && existing.targetId !== fields.targetId) {
+                disableSchedule(existing)
             }
-            const timing = keepsRunning ? { run: { stopsAt: stopAfter(fields, wallNow()) } } : armed()
-            const id = schedules.put(input.id, { ...fields, ...timing, enabled: true })
-            if (targetType === 'task' && !keepsRunning) {
-                core.download.update(fields.targetId, { skipsSchedule: false })
-                core.download.resume([fields.targetId])
+            const schedule = schedules.get(schedules.put(input.id, fields))
+            if (continuedRun) {
+                schedule.run = rescheduleRun(schedule, continuedRun, getWallTime())
+                updateTiming(schedule, getWallTime())
+            } else {
+                enableSchedule(schedule)
             }
-            catchUp()
-            return id
+            return schedule.id
         },
 
-        setEnabled(id, enabled) {
-            return enabled ? void Object.assign(schedules.get(id), armed(), { enabled }) : letGo(schedules.get(id))
-        },
+        setEnabled: (id, enabled) => (enabled ? enableSchedule(schedules.get(id)) : disableSchedule(schedules.get(id))),
 
         remove(id) {
-            letGo(schedules.get(id))
+            disableSchedule(schedules.get(id))
             schedules.removeWhere((schedule) => schedule.id === id)
         },
 
         startTargetNow(targetId) {
-            const own = enabledFor(targetId)
-            if (own.length > 0 && !own.some(({ run }) => run)) {
-                startNow(own[0])
+            const targetSchedules = listEnabledForTarget(targetId)
+            if (targetSchedules.length > 0 && !targetSchedules.some(({ run }) => run)) {
+                beginRunNow(targetSchedules[0])
             }
         },
 
@@ -119,16 +148,16 @@ export function createScheduleActions(core, schedules) {
         skipFor: (taskId) => core.download.update(taskId, { skipsSchedule: true }),
 
         forgetTargets(ids) {
-            const gone = new Set(ids)
-            schedules.removeWhere(({ targetId }) => gone.has(targetId))
+            const removedIds = new Set(ids)
+            schedules.removeWhere(({ targetId }) => removedIds.has(targetId))
         },
 
-        /** The instant of the next start that has something to download, or Infinity. */
+        /** Returns the epoch time of the next start that has a task to run, or Infinity. */
         nextStartAt() {
-            const useful = enabledOnes().filter(
-                (schedule) => nextStart(schedule) !== null && tasksOf(schedule).some(isUnfinished),
-            )
-            return Math.min(...useful.map((schedule) => toInstant(nextStart(schedule), clock.now())))
+            const starts = listEnabled()
+                .filter((schedule) => !schedule.hasHadItsTurn && hasTask(schedule, wantsToRun))
+                .map(nextStart)
+            return starts.length > 0 ? toInstant(Math.min(...starts), clock.now()) : Infinity
         },
     }
 }

@@ -1,27 +1,32 @@
 import { proxy } from 'valtio/vanilla'
 import { createId } from './id.js'
 
-/** A saved list of things with ids, as queues, schedules and labels are. */
+/** A persisted list of records with ids, used for queues, schedules and labels. */
 export function createCollection(clock, stored) {
     const saved = proxy({ items: [], ...stored })
-    const get = (id) => saved.items.find((item) => item.id === id)
+    const indexItems = () => new Map(saved.items.map((item) => [item.id, item]))
+    let itemsById = indexItems()
+
     return {
         saved,
-        get,
+        get: (id) => itemsById.get(id),
         othersThan: (id) => saved.items.filter((item) => item.id !== id),
 
-        /** Changes the item with that id, or adds one that starts from `initial`. Gives its id. */
-        put(id, fields, initial) {
-            if (get(id)) {
-                return Object.assign(get(id), fields).id
+        /** Updates the item with that `id`, or inserts one with `defaults`. Returns its id. */
+        put(id, fields, defaults) {
+            if (itemsById.has(id)) {
+                return Object.assign(itemsById.get(id), fields).id
             }
-            saved.items.push({ id: createId(clock), ...initial, ...fields })
-            return saved.items.at(-1).id
+            const item = proxy({ id: createId(clock), ...defaults, ...fields })
+            itemsById.set(item.id, item)
+            saved.items.push(item)
+            return item.id
         },
 
-        removeWhere(isUnwanted) {
-            if (saved.items.some(isUnwanted)) {
-                saved.items = saved.items.filter((item) => !isUnwanted(item))
+        removeWhere(predicate) {
+            if (saved.items.some(predicate)) {
+                saved.items = saved.items.filter((item) => !predicate(item))
+                itemsById = indexItems()
             }
         },
     }
