@@ -7,10 +7,18 @@ import { decide } from './rule.js'
 export function startDispatcher(core) {
     const { download, queue, schedule, quota, sensor, settings } = core
     const { runner } = download
-    const describeLine = () => `${sensor.state.network} ${settings.saved.speedLimit}`
-    let line = describeLine()
+    const getConnectionKey = () => `${sensor.state.connectionId} ${settings.saved.speedLimit}`
+    let connectionKey = getConnectionKey()
     let isDue = false
     let isStopped = false
+
+    function stopTask(id) {
+        runner.stop(id)
+        // The rule gives running tasks priority, so a removed task that Undo restores must not count as one.
+        if (download.get(id).removal && isRunning(download.get(id))) {
+            download.update(id, { state: 'pending' })
+        }
+    }
 
     function dispatch() {
         isDue = false
@@ -26,18 +34,18 @@ export function startDispatcher(core) {
         runner
             .runningIds()
             .filter((id) => !running.includes(id) && download.get(id).state !== 'completed')
-            .forEach(runner.stop)
+            .forEach(stopTask)
         waits.forEach((wait, task) => {
             if (task.state !== wait.state || task.waitingFor !== wait.waitingFor) {
                 download.update(task.id, wait)
             }
         })
-        running.forEach((id) => runner.runningIds().length < LIMIT.runningTasks && runner.start(id))
         // Sockets on a network that has gone would only time out, and requests already sent know nothing of a new limit.
-        if (line !== describeLine()) {
-            line = describeLine()
+        if (connectionKey !== getConnectionKey()) {
+            connectionKey = getConnectionKey()
             runner.reconnect()
         }
+        running.forEach((id) => runner.runningIds().length < LIMIT.runningTasks && runner.start(id))
     }
 
     function requestDispatch() {
