@@ -1,4 +1,4 @@
-import { KIB, MIB } from '../constant.js'
+import { KIB, LIMIT, MIB } from '../constant.js'
 import { Failure } from '../failure.js'
 import { createBreather } from '../util/abort.js'
 import { isOwnRef } from './ref.js'
@@ -8,11 +8,16 @@ export const OWN_BLOCK_BYTES = 256 * KIB
 // Each call on a picked folder costs several round trips to its provider.
 export const PICKED_BLOCK_BYTES = 4 * MIB
 
-/** A picked folder may take only part of a write and say nothing, which would shift every later byte. */
-export async function appendChecked(files, ref, bytes, sizeAfter) {
+/** A write to a picked directory can be short without an error, which would shift every later byte. */
+export async function appendChecked(files, ref, bytes, expectedSize) {
     await files.append(ref, bytes)
-    if (!isOwnRef(ref) && (await files.size(ref)) !== sizeAfter) {
-        throw new Failure('disk-full')
+    const actualSize = isOwnRef(ref) ? expectedSize : await files.size(ref)
+    if (actualSize === null) {
+        throw new Failure('file-missing')
+    }
+    if (actualSize !== expectedSize) {
+        const crossesFat32Limit = actualSize <= LIMIT.cardFileBytes && expectedSize > LIMIT.cardFileBytes
+        throw new Failure(crossesFat32Limit ? 'file-too-large' : 'disk-full')
     }
 }
 

@@ -2,6 +2,9 @@ import { Failure } from '../failure.js'
 import { fitName, splitName } from './names.js'
 
 const PORTION_NAME = /^(.+)\.bytes-(\d+)-(\d+)-of-(\d+)(?: ?\(\d+\))?\.part(?: \(\d+\))?$/i
+const COPY_NUMBER = /( \(\d+\))+$/
+// As long as the longest UTF-8 character, which is the most that truncation can leave unused.
+const PADDING = '____'
 const PERCENT_STEPS = 1_000_000
 
 // In floating point, 29% of 100 bytes is 28.999….
@@ -42,6 +45,22 @@ export function readPortionName(name) {
 }
 
 export const wholeNameOf = (name) => readPortionName(name)?.wholeName ?? name
+
+/**
+ * Whether two portions, `{ name, wholeName, totalBytes }`, name the same file. Their stems may differ by the number that a
+ * taken name gets, or by the truncation that makes room for the offsets.
+ */
+export function isSameSourceFile(first, second) {
+    const getExtension = ({ wholeName }) => splitName(wholeName).extension
+    const getStem = ({ wholeName }) => splitName(wholeName).stem.replace(COPY_NUMBER, '')
+    const isAtLengthLimit = ({ name }) => fitName(name, PADDING) !== name + PADDING
+    const isTruncationOf = (shorter, longer) => getStem(longer).startsWith(getStem(shorter)) && isAtLengthLimit(shorter)
+    return (
+        first.totalBytes === second.totalBytes &&
+        getExtension(first) === getExtension(second) &&
+        (getStem(first) === getStem(second) || isTruncationOf(first, second) || isTruncationOf(second, first))
+    )
+}
 
 /** The portion of the same size that follows, or null at the end of the file. */
 export function nextPortion({ rangeStart, rangeEnd, totalBytes }) {

@@ -1,10 +1,11 @@
 import { Failure } from '../failure.js'
 import { deliverFile } from '../file/deliver.js'
 import { typeOfName } from '../file/names.js'
-import { discardOutput, removeUnrecorded } from '../file/output.js'
 import { CACHE_ROOT, isOwnRef, PRIVATE_ROOT } from '../file/ref.js'
 import { lengthOf } from '../file/spans.js'
 import { createId } from '../util/id.js'
+import { createTurns } from '../util/turns.js'
+import { recoverOutput } from './output-recovery.js'
 
 const WORK_FOLDER = `${PRIVATE_ROOT}/work`
 const SHARE_FOLDER = { ref: `${CACHE_ROOT}/share`, volume: 'internal' }
@@ -12,6 +13,8 @@ const SHARE_FOLDER = { ref: `${CACHE_ROOT}/share`, volume: 'internal' }
 export function createFileActions(core, { saved }) {
     const { device } = core
     const { files, sharing } = device
+    const activeOutputIds = new Set()
+    const runSerially = createTurns()
 
     async function measure(ref) {
         const sizeBytes = ref && (await files.size(ref))
@@ -21,28 +24,61 @@ export function createFileActions(core, { saved }) {
         return sizeBytes
     }
 
-    /** Joins parts into a new file in a place. The parts stay as they are, and a failure or a kill leaves no half file. */
-    async function writeFile({ folder, ...options }) {
-        const { whole } = options
-        const missingBytes = folder.volume === 'sd' ? 0 : lengthOf(whole) - (await files.freeBytes())
-        if (missingBytes > 0) {
-            throw new Failure('no-room', { neededBytes: missingBytes })
+    /** Throws unless internal storage has `byteCount` bytes free. */
+    async function requireFreeSpace(byteCount) {
+        const neededBytes = byteCount - (await files.freeBytes())
+        if (neededBytes > 0) {
+            throw new Failure('no-room', { neededBytes })
         }
+    }
+
+    async function requireCard(directory) {
+        if (directory.volume === 'sd' && !(await files.exists(directory.ref))) {
+            throw new Failure('storage-unavailable')
+        }
+    }
+
+    /** Removes the partial files of writes that have ended. One that cannot be removed now keeps its record. */
+    const removePartialOutputs = () =>
+        runSerially(async () => {
+            for (const id of Object.keys(saved.outputs).filter((outputId) => !activeOutputIds.has(outputId))) {
+                if (await recoverOutput(core, saved.outputs[id]).catch(() => false)) {
+                    delete saved.outputs[id]
+                }
+            }
+        })
+
+    /**
+     * Joins `parts` into a new file in the directory `folder`. The parts are not modified, and a failure or a kill leaves no
+     * partial file. `onOutput(record)` is called before each output record is saved, and `onWritten(file)` before the
+     * last one is deleted.
+     */
+    async function writeFile({ folder: directory, onOutput, onWritten, ...options }) {
+        const sizeBytes = lengthOf(options.whole)
+        await removePartialOutputs()
+        // No API reports a card's free space.
+        await (directory.volume === 'sd' ? requireCard(directory) : requireFreeSpace(sizeBytes))
         const id = createId(device.clock)
         const workFolder = `${WORK_FOLDER}/${id}`
         function saveOutput(output) {
-            saved.outputs[id] = output
+            saved.outputs[id] = output && { ...output, sizeBytes }
+            onOutput?.(output)
             return core.save()
         }
+        activeOutputIds.add(id)
         try {
-            return await deliverFile({ ...options, device, folder: folder.ref, workFolder, saveOutput })
+            const file = await deliverFile({ ...options, device, folder: directory.ref, workFolder, saveOutput })
+            await onWritten?.(file)
+            delete saved.outputs[id]
+            return file
         } catch (error) {
-            await discardOutput(files, saved.outputs[id])
+            await requireCard(directory)
             throw error
         } finally {
-            delete saved.outputs[id]
-            await files.remove(workFolder)
-            await core.save()
+            activeOutputIds.delete(id)
+            await removePartialOutputs()
+            // Both are retried later, so neither may replace the result of the write.
+            await Promise.allSettled([files.remove(workFolder), core.save()])
         }
     }
 
@@ -57,6 +93,8 @@ export function createFileActions(core, { saved }) {
         measure,
         writeFile,
         copyFile,
+        requireFreeSpace,
+        removePartialOutputs,
         removeShareCopies,
 
         async open({ ref, name }) {
@@ -72,13 +110,10 @@ export function createFileActions(core, { saved }) {
             return () => sharing.share(file.ref, typeOfName(name))
         },
 
-        async removeLeftovers() {
-            for (const [id, output] of Object.entries(saved.outputs)) {
-                await discardOutput(files, await removeUnrecorded(files, output))
-                delete saved.outputs[id]
-            }
-            await files.remove(WORK_FOLDER)
-            await removeShareCopies()
+        /** What cannot be removed now is retried at the next start. */
+        async removeTemporaryFiles() {
+            await removePartialOutputs()
+            await Promise.allSettled([files.remove(WORK_FOLDER), removeShareCopies()])
         },
     }
 }

@@ -5,6 +5,8 @@ import { APP_FOLDER, boxFolderOf } from './places.js'
 
 const REMEMBERED_PLACES = 8
 
+const isWritingToCard = (task) => isRunning(task) && task.volume === 'sd' && !task.isPrivate
+
 export function createFolderActions(core, { saved, state }) {
     const { files, pickers, platform } = core.device
     const isReachable = ({ ref }) => !state.unreachableRefs.includes(ref)
@@ -61,21 +63,29 @@ export function createFolderActions(core, { saved, state }) {
             return APP_FOLDER
         },
 
-        /** Nothing reports a card being taken out or access being revoked, so the places are looked at again. */
+        /** No event reports a removed card or revoked access, so every directory in use is polled. */
         async refresh() {
-            const places = [...saved.places]
-            const found = await Promise.all(places.map(exists))
-            const lost = places.filter((_, index) => !found[index])
-            const defaultRef = core.settings.saved.defaultFolder?.ref
-            state.isAccessDenied ||= lost.some(
-                (place) => place.ref === defaultRef && place.volume !== 'sd' && isReachable(place),
-            )
-            if (lost.map(({ ref }) => ref).join() !== state.unreachableRefs.join()) {
-                state.unreachableRefs = lost.map(({ ref }) => ref)
+            const { defaultFolder: defaultDirectory } = core.settings.saved
+            const listCardTasks = () => core.download.runner.runningIds().map(core.download.get).filter(isWritingToCard)
+            // `places` holds only the latest picks, so it may lack the default directory or a task's.
+            const directories = [
+                ...saved.places,
+                defaultDirectory ?? APP_FOLDER,
+                ...listCardTasks().map(({ folder }) => folder),
+            ]
+            const refs = [...new Set(directories.map(({ ref }) => ref))]
+            const existsByIndex = await Promise.all(refs.map((ref) => exists({ ref })))
+            const unreachableRefs = refs.filter((_, index) => !existsByIndex[index])
+
+            const isDefaultNewlyRevoked =
+                unreachableRefs.includes(defaultDirectory?.ref) &&
+                defaultDirectory.volume !== 'sd' &&
+                isReachable(defaultDirectory)
+            state.isAccessDenied ||= isDefaultNewlyRevoked
+            if (unreachableRefs.join() !== state.unreachableRefs.join()) {
+                state.unreachableRefs = unreachableRefs
             }
-            const isStranded = (task) =>
-                isRunning(task) && task.volume === 'sd' && !task.isPrivate && !isReachable(task.folder)
-            for (const { id } of lost.length > 0 ? core.download.list().filter(isStranded) : []) {
+            for (const { id } of listCardTasks().filter(({ folder }) => !isReachable(folder))) {
                 await core.download.runner.fail(id, new Failure('storage-unavailable'))
             }
         },

@@ -10,7 +10,7 @@ export function createStorage(core, { collections }) {
     const { clock, lifecycle } = core.device
     const states = createStorageState(collections.storage)
     const folderActions = createFolderActions(core, states)
-    const { removeLeftovers, ...fileActions } = createFileActions(core, states)
+    const { removeTemporaryFiles, removePartialOutputs, ...fileActions } = createFileActions(core, states)
     const cleanUps = createCleanUps()
     const isUsingCard = () => core.download.runner.runningIds().some((id) => core.download.get(id).volume === 'sd')
     return {
@@ -18,11 +18,11 @@ export function createStorage(core, { collections }) {
         ...folderActions,
         ...fileActions,
         async start() {
-            // What cannot be removed now is tried again at the next start.
-            await removeLeftovers().catch(() => {})
+            await removeTemporaryFiles()
             await folderActions.refresh()
             cleanUps.add(
                 lifecycle.subscribe(folderActions.refresh),
+                lifecycle.subscribe(removePartialOutputs),
                 repeatEvery(clock, CARD_POLL_MS, () => isUsingCard() && folderActions.refresh()),
             )
         },

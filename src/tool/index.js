@@ -4,13 +4,13 @@ import { cleanName } from '../file/names.js'
 import { lengthOf } from '../file/spans.js'
 import { readFields } from '../input/fields.js'
 import { parseHash } from '../input/hash.js'
-import { unlessAborted } from '../util/abort.js'
+import { createBreather, unlessAborted } from '../util/abort.js'
 import { planPartJoin, readPartName } from './part-sequence.js'
 
 const COMPARED_BYTES = 16 * KIB
 
 export function createTools(core) {
-    const { files, crypto, pickers } = core.device
+    const { clock, files, crypto, pickers } = core.device
 
     async function confirmOverlap(overlap) {
         const read = ({ ref, start }) => files.read(ref, overlap.start - start, Math.min(COMPARED_BYTES, lengthOf(overlap)))
@@ -20,11 +20,27 @@ export function createTools(core) {
         }
     }
 
-    const measure = (found) =>
-        Promise.all(found.map(async (file) => ({ ...file, size: await core.storage.measure(file.ref) })))
+    /** Adds each file's `size`. Every call blocks the JS thread, and a set may have thousands of parts. */
+    async function measureFiles(entries, signal) {
+        const yieldToUi = createBreather(clock, signal)
+        const measuredFiles = []
+        for (const entry of entries) {
+            await yieldToUi()
+            measuredFiles.push({ ...entry, size: await core.storage.measure(entry.ref) })
+        }
+        return measuredFiles
+    }
+
+    /** A part that was still being written when the plan was made would be truncated without an error. */
+    async function checkPartSizes(parts, signal) {
+        const changedPart = (await measureFiles(parts, signal)).find((part) => part.size !== lengthOf(part))
+        if (changedPart) {
+            throw new Failure(changedPart.size < lengthOf(changedPart) ? 'join-gap' : 'join-length')
+        }
+    }
 
     return {
-        measure,
+        measure: measureFiles,
 
         /** The join plan for the set that a part belongs to. A picked file gives no access to the others, so its folder is asked for. */
         async planParts({ name, folder: knownFolder }, mayAskForFolder) {
@@ -40,7 +56,7 @@ export function createTools(core) {
             if (!parts.some((file) => file.name === name)) {
                 throw new Failure('parts-elsewhere', { name })
             }
-            return planPartJoin(await measure(parts))
+            return planPartJoin(await measureFiles(parts))
         },
 
         /** Carries out a plan from either joiner, and gives the new file. The parts are left as they are. */
@@ -48,12 +64,16 @@ export function createTools(core) {
             if (problem) {
                 throw new Failure(problem.code, problem.details)
             }
+            await checkPartSizes(parts, job.signal)
             for (const overlap of overlaps) {
                 await confirmOverlap(overlap)
             }
-            const file = await core.storage.writeFile({ ...job, parts, whole, name: cleanName(name) })
-            // Nothing but the list of downloads can reach a file in the app's folder.
-            await core.download.adoptFile(file, { folder: job.folder })
+            async function onWritten(file) {
+                // A file in the app directory is reachable only through its task.
+                await core.download.adoptFile(file, { folder: job.folder })
+                await core.save()
+            }
+            const file = await core.storage.writeFile({ ...job, parts, whole, name: cleanName(name), onWritten })
             return { ...file, size: lengthOf(whole) }
         },
 

@@ -1,5 +1,5 @@
 import { fitName, splitName } from '../file/names.js'
-import { portionName, readPortionName, wholeNameOf } from '../file/portion.js'
+import { isSameSourceFile, portionName, readPortionName } from '../file/portion.js'
 import { byStart, findGaps, lengthOf } from '../file/spans.js'
 import { maxBy } from '../util/list.js'
 import { layEndToEnd } from './part-sequence.js'
@@ -12,12 +12,32 @@ function describe(file) {
     return portion && { ...file, ...portion, start: portion.rangeStart, end: portion.rangeEnd + 1 }
 }
 
-/** Each part that repeats bytes of an earlier one, with that one and the span they share. */
+/** Returns each of the sorted `parts` that repeats bytes of an earlier one, with that part and the span they share. */
 function findOverlaps(parts) {
-    return parts.flatMap((part, index) => {
-        const earlier = parts.slice(0, index).findLast(({ end }) => end > part.start)
-        return earlier ? [{ part, earlier, start: part.start, end: Math.min(part.end, earlier.end) }] : []
-    })
+    const overlaps = []
+    let earlier = parts[0]
+    for (const part of parts.slice(1)) {
+        if (earlier.end > part.start) {
+            overlaps.push({ part, earlier, start: part.start, end: Math.min(part.end, earlier.end) })
+        }
+        earlier = part.end > earlier.end ? part : earlier
+    }
+    return overlaps
+}
+
+/** Returns a portion that does not belong to the file that most of `portions` belong to, if there is one. */
+function findForeignPortion(portions) {
+    const groups = []
+    for (const portion of portions) {
+        const group = groups.find(([member]) => isSameSourceFile(member, portion))
+        if (group) {
+            group.push(portion)
+        } else {
+            groups.push([portion])
+        }
+    }
+    const largestGroup = maxBy(groups, (group) => group.length)
+    return groups.find((group) => group !== largestGroup)?.[0]
 }
 
 function planByName(portions) {
@@ -70,15 +90,11 @@ function planByOrder(files, portions) {
 export function planPortionJoin(files) {
     const portions = files.map(describe).filter(Boolean)
     const plan = portions.length === files.length ? planByName(portions) : planByOrder(files, portions)
-    // A long name is cut to leave room for its offsets, so each is compared with what the longest would have become.
-    const { wholeName, totalBytes } = maxBy(portions, (portion) => portion.wholeName.length) ?? {}
-    const isKin = (portion) =>
-        portion.totalBytes === totalBytes && wholeNameOf(portionName(wholeName, portion)) === portion.wholeName
-    const stranger = portions.find((portion) => !isKin(portion))
-    const cut = portions.find((portion) => portion.size !== lengthOf(portion))
+    const foreignPortion = findForeignPortion(portions)
+    const wrongSizePortion = portions.find((portion) => portion.size !== lengthOf(portion))
     const problems = [
-        stranger && about('portions-mixed', stranger),
-        cut && about('portions-cut', cut),
+        foreignPortion && about('portions-mixed', foreignPortion),
+        wrongSizePortion && about('portions-cut', wrongSizePortion),
         files.length < 2 && { code: 'parts-too-few' },
     ]
     return { ...plan, problem: problems.find(Boolean) ?? plan.problem }
