@@ -1,12 +1,15 @@
 import { MINUTE_MS, PIN_DIGITS, SECOND_MS } from '../constant.js'
 import { Failure } from '../failure.js'
 import { t } from '../locale/index.js'
+import { sleep } from '../util/abort.js'
 import { createTurns } from '../util/turns.js'
 
 const CONFIG_KEY = 'private-box'
 const ALLOWED_TRIES = 5
 const LOCKOUT_MS = 5 * MINUTE_MS
 const LOCKOUT_SAVE_MS = 10 * SECOND_MS
+const FOREGROUND_TIMEOUT_MS = SECOND_MS
+const FOREGROUND_POLL_MS = 50
 const NO_LOCKOUT = { failedAttempts: 0, lockedUntil: null, lockoutLeftMs: 0 }
 
 function checkPin(pin, repeatedPin) {
@@ -19,7 +22,7 @@ function checkPin(pin, repeatedPin) {
 }
 
 /** The PIN, biometrics and the lockout. The lockout runs on the elapsed clock, so setting the date does not shorten it. */
-export function createGateActions({ secrets, crypto, clock, biometrics, screen }, state) {
+export function createGateActions({ secrets, crypto, clock, biometrics, lifecycle, screen }, state) {
     const inTurn = createTurns()
     let config = null
     let lockoutEndsAt = 0
@@ -65,10 +68,26 @@ export function createGateActions({ secrets, crypto, clock, biometrics, screen }
         }
     }
 
-    /** Stays shut if the app went to the background after `since`. */
-    async function open(since = lockCount) {
-        await screen.setSecret(true)
-        state.isUnlocked = since === lockCount
+    const isInForeground = async () => (await lifecycle.read()) === 'foreground'
+
+    /** Some Android phones report the background during the biometric prompt, and the foreground only after its result. */
+    async function waitForForeground() {
+        const deadline = clock.elapsed() + FOREGROUND_TIMEOUT_MS
+        while (clock.elapsed() <= deadline) {
+            if (await isInForeground()) {
+                return true
+            }
+            await sleep(clock, FOREGROUND_POLL_MS)
+        }
+        return false
+    }
+
+    /** Stays locked if the app is in the background, or if `lock` was called since `lockCount` was `initialLockCount`. */
+    async function openBox(initialLockCount) {
+        if ((await isInForeground()) && initialLockCount === lockCount) {
+            await screen.setSecret(true)
+            state.isUnlocked = initialLockCount === lockCount
+        }
     }
 
     /** The try is stored as wrong before it is judged, so killing the app gives no free guess. */
@@ -95,6 +114,7 @@ export function createGateActions({ secrets, crypto, clock, biometrics, screen }
                     requireUnlocked()
                 }
                 checkPin(pin, repeatedPin)
+                const initialLockCount = lockCount
                 const salt = await crypto.randomHex(16)
                 await store({
                     biometricEnabled: state.biometricEnabled,
@@ -102,12 +122,12 @@ export function createGateActions({ secrets, crypto, clock, biometrics, screen }
                     salt,
                     pinHash: await hashPin(salt, pin),
                 })
-                await open()
+                await openBox(initialLockCount)
             }),
 
         unlock(pin) {
-            const since = lockCount
-            return withConfig(() => judge(pin).then(() => open(since)))
+            const initialLockCount = lockCount
+            return withConfig(() => judge(pin).then(() => openBox(initialLockCount)))
         },
 
         unlockWithBiometrics: () =>
@@ -121,7 +141,9 @@ export function createGateActions({ secrets, crypto, clock, biometrics, screen }
                     throw new Failure('biometric-refused')
                 }
                 await store(NO_LOCKOUT)
-                await open()
+                if (await waitForForeground()) {
+                    await openBox(lockCount)
+                }
             }),
 
         setBiometrics: (biometricEnabled) =>

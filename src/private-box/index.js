@@ -1,4 +1,4 @@
-import { subscribe } from 'valtio/vanilla'
+import { subscribeKey } from 'valtio/vanilla/utils'
 import { SECOND_MS } from '../constant.js'
 import { Failure } from '../failure.js'
 import { t } from '../locale/index.js'
@@ -15,10 +15,10 @@ export function createPrivateBox(core, { isFirstRun }) {
     const { recover, ...moves } = createMoveActions(core, gate)
     const cleanUps = createCleanUps()
 
-    /** The app switcher takes its picture as the app leaves, so the screen stays secret until the app is back. */
-    async function revealScreenIfSafe() {
-        if ((await lifecycle.read()) === 'foreground' && !state.isUnlocked) {
-            await screen.setSecret(false)
+    /** The app switcher takes its screenshot as the app leaves, so the screen stays protected until the app is back. */
+    async function updateScreenProtection() {
+        if ((await lifecycle.read()) === 'foreground') {
+            await screen.setSecret(state.isUnlocked).catch(() => {})
         }
     }
 
@@ -42,6 +42,7 @@ export function createPrivateBox(core, { isFirstRun }) {
                 )
                 await files.remove(BOX_FOLDER)
                 await forgetPin()
+                gate.lock()
             }
             return answer === 'confirmed'
         },
@@ -51,8 +52,8 @@ export function createPrivateBox(core, { isFirstRun }) {
             await (isFirstRun && !(await files.exists(BOX_FOLDER)) ? forgetPin() : gate.load()).catch(() => {})
             await recover().catch(() => {})
             cleanUps.add(
-                lifecycle.subscribe((stage) => (stage === 'background' ? gate.lock() : revealScreenIfSafe())),
-                subscribe(state, revealScreenIfSafe),
+                lifecycle.subscribe((stage) => (stage === 'background' ? gate.lock() : updateScreenProtection())),
+                subscribeKey(state, 'isUnlocked', updateScreenProtection),
                 repeatEvery(clock, SECOND_MS, () => countDown().catch(() => {})),
             )
         },

@@ -1,128 +1,196 @@
 import { Failure } from '../failure.js'
 import { findRenamed, renameIntoFolder } from '../file/output.js'
 import { isOwnRef } from '../file/ref.js'
-import { APP_FOLDER, BOX_FOLDER, boxFolderOf } from '../storage/places.js'
-import { stopIfAborted } from '../util/abort.js'
+import { BOX_FOLDER, boxFolderOf } from '../storage/places.js'
+import { createBreather } from '../util/abort.js'
+import { createTurns } from '../util/turns.js'
 
 const isInBox = (ref) => ref.startsWith(`${BOX_FOLDER}/`)
 
-/** Moves files in and out. A file's old copy goes only after the record points at the new one, so no kill can lose it. */
+/** The field that refers to a task's complete file. During a re-download that is the previous file, in `replaces`. */
+const getFileField = (task) => (task.storagePath ? 'storagePath' : 'replaces')
+
+const getFileRef = (task) => task[getFileField(task)]
+
+const hasPublicFile = (task) => Boolean(getFileRef(task)) && !isInBox(getFileRef(task))
+
+/** Moves files in and out. The source is removed only after the task record refers to the copy, so no kill can lose it. */
 export function createMoveActions(core, { requireUnlocked }) {
-    const { files } = core.device
+    const { clock, files } = core.device
     const { download, storage } = core
     const { commit } = download
+    const runSerially = createTurns()
 
-    async function carryIn(task, job) {
-        const folder = boxFolderOf(task)
-        const { storagePath, fileName: name } = task
-        const [arrived] = await files.list(folder.ref)
-        if (isOwnRef(storagePath)) {
-            const { ref } = arrived ?? (await files.rename(storagePath, folder.ref, name))
-            return { storagePath: ref }
+    /** Runs `move(task)` with the task's transfer stopped and no other move in progress. */
+    const runExclusively = (id, move) => runSerially(() => download.runner.whileStopped(id, move))
+
+    /** Renames or copies the task's file into the box, and returns the changed task fields. */
+    async function importFile(task, job) {
+        const directory = boxFolderOf(task)
+        const sourceRef = getFileRef(task)
+        const toFields = ({ ref }) => ({ [getFileField(task)]: ref, publicCopy: isOwnRef(sourceRef) ? null : sourceRef })
+        const [existingCopy] = await files.list(directory.ref)
+        if (existingCopy && !(await files.exists(sourceRef))) {
+            return toFields(existingCopy)
         }
-        const { ref } = arrived ?? (await storage.copyFile(storagePath, { ...job, folder, name }))
-        return { storagePath: ref, publicCopy: storagePath }
+        if (existingCopy) {
+            // It is left from an interrupted move, and the source may have been edited since.
+            await files.remove(directory.ref)
+        }
+        const file = isOwnRef(sourceRef)
+            ? await files.rename(sourceRef, directory.ref, task.fileName)
+            : await storage.copyFile(sourceRef, { ...job, folder: directory, name: task.fileName })
+        return toFields(file)
     }
 
-    async function removePublicCopy(id) {
-        const { publicCopy } = download.get(id)
-        if (publicCopy) {
-            await files.remove(publicCopy).catch(() => {})
-            const isLeft = await files.exists(publicCopy)
-            await commit(id, { publicCopy: null, isPublicCopyLeft: isLeft })
-            if (isLeft) {
-                throw new Failure('public-copy-left')
-            }
+    /** Returns whether the file is gone. On a missing card `exists` is false, but `remove` rejects. */
+    async function tryRemoveFile(ref) {
+        try {
+            await files.remove(ref)
+            return !(await files.exists(ref))
+        } catch {
+            return false
         }
     }
 
-    /** Brings the file of a task that is marked private into the box, or else puts the task back in the list. */
-    async function finishMovingIn(id, job) {
-        const task = download.get(id)
-        if (task.storagePath && !isInBox(task.storagePath)) {
-            const fields = await carryIn(task, job).catch(async (error) => {
+    async function removePublicCopy({ id, publicCopy }) {
+        const isRemoved = await tryRemoveFile(publicCopy)
+        await commit(id, { publicCopy: null, isPublicCopyLeft: !isRemoved })
+        if (!isRemoved) {
+            throw new Failure('public-copy-left')
+        }
+    }
+
+    /** Moves the file of a task that is marked private into the box. If that fails, the task becomes public again. */
+    async function completeImport(task, job) {
+        const { id } = task
+        if (task.isPrivate && hasPublicFile(task)) {
+            const fields = await importFile(task, job).catch(async (error) => {
                 await commit(id, { isPrivate: false })
                 throw error
             })
             await commit(id, fields)
         }
-        await removePublicCopy(id)
-    }
-
-    async function finishMovingOut(id, file, folder) {
-        await commit(id, {
-            isPrivate: false,
-            storagePath: file.ref,
-            fileName: file.name,
-            output: null,
-            folder,
-            volume: folder.volume,
-        })
-        await files.remove(boxFolderOf({ id }).ref)
-    }
-
-    async function carryOut(task, folder, job) {
-        const { id, storagePath: ref, fileName: name } = task
-        const file = isOwnRef(folder.ref)
-            ? await renameIntoFolder({
-                  files,
-                  ref,
-                  folder: folder.ref,
-                  name,
-                  saveOutput: (output) => commit(id, { output }),
-              })
-            : await storage.copyFile(ref, { ...job, folder, name })
-        await finishMovingOut(id, file, folder)
-    }
-
-    async function recoverFolder({ ref, name: id }) {
-        const task = download.get(id)
-        const [file] = await files.list(ref)
-        if (!file || task?.isPrivate === false) {
-            await files.remove(ref)
-        } else if (!task) {
-            await download.adoptFile(file, { id, isPrivate: true })
+        if (!download.get(id)) {
+            // The task was deleted during the copy.
+            await files.remove(boxFolderOf(task).ref)
+        } else if (download.get(id).publicCopy) {
+            await removePublicCopy(download.get(id))
         }
     }
 
+    /** Throws if the partial file that an unfinished task has in a public directory cannot be moved to private storage. */
+    async function checkPartialOutput({ output, volume }) {
+        if (!output?.ref) {
+            return
+        }
+        if (!(await files.exists(output.folder))) {
+            throw new Failure(volume === 'sd' ? 'storage-unavailable' : 'storage-error')
+        }
+        await storage.requireFreeSpace((await files.size(output.ref)) ?? 0)
+    }
+
+    async function importTask(task, job) {
+        await checkPartialOutput(task)
+        await storage.removeShareCopies()
+        // Before the task is marked private, so that one save stores both changes.
+        await core.browser.forgetVisits(task.id)
+        await download.redirect(task.id, { isPrivate: true })
+        await completeImport(download.get(task.id) ?? task, job)
+    }
+
+    /** Makes the task public. `file` is its exported file, or null if it has none yet. */
+    function commitExport(task, directory, file) {
+        return commit(task.id, {
+            isPrivate: false,
+            isPublicCopyLeft: false,
+            pendingExport: null,
+            folder: { ...directory },
+            volume: directory.volume,
+            ...(file && { [getFileField(task)]: file.ref }),
+            ...(file && task.storagePath && { fileName: file.name }),
+        })
+    }
+
+    /** Renames or copies the task's file into `directory`. `pendingExport` lets start-up find the result after a kill. */
+    async function exportFile(task, directory, job) {
+        const { id, fileName: name } = task
+        const ref = getFileRef(task)
+        const onOutput = (output) =>
+            download.update(id, { pendingExport: output && { output, directory: { ...directory } } })
+        function saveOutput(output) {
+            onOutput(output)
+            return core.save()
+        }
+        try {
+            return await (isOwnRef(directory.ref)
+                ? renameIntoFolder({ files, ref, folder: directory.ref, name, saveOutput })
+                : storage.copyFile(ref, { ...job, folder: directory, name, onOutput }))
+        } catch (error) {
+            onOutput(null)
+            throw error
+        }
+    }
+
+    async function exportTask(task, directory, job) {
+        const file = getFileRef(task) ? await exportFile(task, directory, job) : null
+        await commitExport(task, directory, file)
+        if (file) {
+            await files.remove(boxFolderOf(task).ref)
+        }
+    }
+
+    async function recoverExport(task) {
+        const { output, directory } = task.pendingExport
+        const copiedBytes = output.ref ? await files.size(output.ref) : null
+        const isCopied = copiedBytes !== null && copiedBytes === (await files.size(getFileRef(task)))
+        const file = isCopied ? output : await findRenamed(files, output)
+        await (file ? commitExport(task, directory, file) : commit(task.id, { pendingExport: null }))
+    }
+
+    async function recoverBoxDirectory({ ref, name: id }) {
+        const task = download.get(id)
+        if (task && (task.isPrivate || isInBox(getFileRef(task) ?? ''))) {
+            return
+        }
+        const [file] = await files.list(ref)
+        await (file && !task ? download.adoptFile(file, { id, isPrivate: true }) : files.remove(ref))
+    }
+
     return {
-        /** Needs no PIN: putting something in gives nothing away. */
+        /** Needs no PIN, because it reveals nothing. A failed task does not stop the others; the first error is thrown. */
         async moveIn(ids, job) {
+            const yieldToUi = createBreather(clock, job?.signal)
+            const errors = []
             for (const id of ids) {
-                stopIfAborted(job?.signal)
-                await download.redirect(id, { isPrivate: true })
-                await core.browser.forgetVisits(id)
-                await storage.removeShareCopies()
-                await download.runner.whileStopped(id, () => finishMovingIn(id, job))
+                await yieldToUi()
+                await runExclusively(id, (task) => importTask(task, job)).catch((error) => errors.push(error))
+            }
+            if (errors.length > 0) {
+                throw errors[0]
             }
         },
 
-        /** Checks the lock now and gives the function that exports, because choosing a folder relocks the box. */
+        /** Checks the lock now and returns the export function, because the directory picker relocks the box. */
         allowExport(id) {
             requireUnlocked()
-            return (folder, job) =>
-                download.runner.whileStopped(id, (task) =>
-                    task.storagePath
-                        ? carryOut(task, folder, job)
-                        : commit(id, { isPrivate: false, folder, volume: folder.volume }),
-                )
+            return (directory, job) => runExclusively(id, (task) => task.isPrivate && exportTask(task, directory, job))
         },
 
-        /** Finishes the moves that a kill cut short, and gives a record to any file in the box that has lost its own. */
+        /** Completes the moves that a kill interrupted, and creates a task for any file in the box that has none. */
         async recover() {
-            for (const task of download.list().filter(({ isPrivate, storagePath }) => isPrivate && storagePath)) {
-                const exported = await findRenamed(files, task.output)
-                if (exported) {
-                    await finishMovingOut(task.id, exported, APP_FOLDER)
-                }
+            // A step that fails is retried at the next start.
+            const ignoreError = () => {}
+            for (const task of download.list().filter(({ pendingExport }) => pendingExport)) {
+                await recoverExport(task).catch(ignoreError)
             }
-            for (const folder of await files.list(BOX_FOLDER)) {
-                await recoverFolder(folder)
+            for (const directory of await files.list(BOX_FOLDER)) {
+                await recoverBoxDirectory(directory).catch(ignoreError)
             }
-            const isHalfIn = (task) => task.isPrivate && task.storagePath && (task.publicCopy || !isInBox(task.storagePath))
-            for (const { id } of download.list().filter(isHalfIn)) {
-                // Copying may take minutes, so start-up does not wait. The task shows how it went.
-                download.runner.whileStopped(id, () => finishMovingIn(id)).catch(() => {})
+            const isPartlyImported = (task) => task.isPrivate && (task.publicCopy || hasPublicFile(task))
+            for (const { id } of download.list().filter(isPartlyImported)) {
+                // Copying may take minutes, so start-up does not await it. The task record shows the result.
+                runExclusively(id, completeImport).catch(ignoreError)
             }
         },
     }
