@@ -2,26 +2,33 @@ import { t } from '../locale/index.js'
 
 const REMINDER_ID = 'reminder'
 
-/** Gives the function that sets one alarm for the next schedule or quota reset, or a reminder where none is allowed. */
-export function createAlarmKeeper(core, state) {
-    const { background, notifications } = core.device
-    let planned = null
+function getNextWakeTime({ download, quota, schedule }) {
+    const isWaitingForQuota = quota.state.isSpent && download.list().some(({ waitingFor }) => waitingFor === 'quota')
+    return Math.min(schedule.nextStartAt(), isWaitingForQuota ? quota.nextResetAt() : Infinity)
+}
 
-    return async ({ isForced = false } = {}) => {
+/**
+ * Returns a function that sets one exact alarm for the next schedule start or quota reset, or a reminder notification where
+ * exact alarms are not allowed. `isForced` sets it again, because the system drops either while its permission is missing.
+ */
+export function createAlarmUpdater(core, state) {
+    const { background, notifications } = core.device
+    let scheduledAt = null
+
+    return async function updateAlarm({ isForced = false } = {}) {
         if (isForced) {
             state.canWakeExactly = await background.canWakeExactly()
+            scheduledAt = null
         }
-        const isQuotaHolding =
-            core.quota.state.isSpent && core.download.list().some(({ waitingFor }) => waitingFor === 'quota')
-        const at = Math.min(core.schedule.nextStartAt(), isQuotaHolding ? core.quota.nextResetAt() : Infinity)
-        if (planned === `${at} ${state.canWakeExactly}`) {
+        const at = getNextWakeTime(core)
+        if (at === scheduledAt) {
             return
         }
-        planned = `${at} ${state.canWakeExactly}`
-        const due = at === Infinity ? null : { at, title: t('notification.due') }
-        await background.wakeAt(due && state.canWakeExactly ? { ...due, body: t('notification.starting') } : null)
-        await (due && !state.canWakeExactly
-            ? notifications.show({ ...due, id: REMINDER_ID, body: t('notification.tapToStart'), taskId: null })
+        const alarm = at === Infinity ? null : { at, title: t('notification.due') }
+        await background.wakeAt(alarm && state.canWakeExactly ? { ...alarm, body: t('notification.starting') } : null)
+        await (alarm && !state.canWakeExactly
+            ? notifications.show({ ...alarm, id: REMINDER_ID, body: t('notification.tapToStart'), taskId: null })
             : notifications.cancel(REMINDER_ID))
+        scheduledAt = at
     }
 }

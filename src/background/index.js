@@ -1,14 +1,14 @@
 import { proxy } from 'valtio/vanilla'
 import { SECOND_MS } from '../constant.js'
-import { isRunning } from '../download/task.js'
+import { isUnfinished } from '../download/task.js'
 import { t } from '../locale/index.js'
 import { sleep } from '../util/abort.js'
 import { createCleanUps, repeatEvery } from '../util/repeat.js'
 import { createTurns } from '../util/turns.js'
-import { createAlarmKeeper } from './alarm.js'
+import { createAlarmUpdater } from './alarm.js'
 import { readIncomingText } from './incoming-link.js'
 import { createNotices } from './notices.js'
-import { createServiceKeeper } from './service.js'
+import { createServiceUpdater, hasActiveTransfers } from './service.js'
 
 const SUSPENDED_ID = 'suspended'
 
@@ -19,13 +19,18 @@ export function createBackground(core, { collections }) {
     /** `visit` is where a shared link or a tapped notification asks the screens to go. */
     const state = proxy({ canWakeExactly: true, visit: null })
     const notices = createNotices(core)
-    const keepers = [notices.post, createAlarmKeeper(core, state), createServiceKeeper(core)]
-    const inTurn = createTurns()
+    const updateAlarm = createAlarmUpdater(core, state)
+    const updaters = [notices.post, updateAlarm, createServiceUpdater(core, { beforeStop: flushPendingWork })]
+    const runSerially = createTurns()
     const cleanUps = createCleanUps()
-    const isDownloading = () => core.download.list().some(isRunning)
 
-    // Downloads go on without a notification or an alarm, so a refusal of either stops nothing.
-    const sync = (options) => Promise.all(keepers.map((keep) => inTurn(() => keep(options)).catch(() => {})))
+    // Downloads continue without a notification or an alarm, so a failed update does not block the others.
+    const sync = (options) => Promise.all(updaters.map((update) => runSerially(() => update(options)).catch(() => {})))
+
+    function flushPendingWork() {
+        core.quota.settle()
+        return Promise.allSettled([notices.post(), updateAlarm(), core.save()])
+    }
 
     async function catchUp() {
         await core.sensor.refresh()
@@ -34,9 +39,9 @@ export function createBackground(core, { collections }) {
         await sync({ isForced: true })
     }
 
-    function noteTaskChange(change) {
+    function handleTaskChange(change) {
         notices.noteChange(change)
-        if (!saved.hasAskedToNotify) {
+        if (!saved.hasAskedToNotify && change.task && isUnfinished(change.task)) {
             saved.hasAskedToNotify = true
             notifications.requestPermission().then(
                 () => sync({ isForced: true }),
@@ -46,11 +51,11 @@ export function createBackground(core, { collections }) {
     }
 
     /** iOS freezes the app soon after it leaves the screen, and its sockets do not survive that. */
-    async function noteSuspension(stage) {
+    async function handleSuspension(stage) {
         if (stage === 'foreground') {
             core.download.runner.reconnect()
             await notifications.cancel(SUSPENDED_ID)
-        } else if (isDownloading()) {
+        } else if (hasActiveTransfers(core)) {
             await notifications.show({
                 id: SUSPENDED_ID,
                 title: t('notification.suspended'),
@@ -60,7 +65,9 @@ export function createBackground(core, { collections }) {
         }
     }
 
-    const noteStage = (stage) => Promise.allSettled([catchUp().then(core.save), platform === 'ios' && noteSuspension(stage)])
+    // The save comes first, because Android stops the timer of a pending one as soon as the app is in the background.
+    const handleLifecycleChange = (stage) =>
+        Promise.allSettled([core.save(), catchUp().then(core.save), platform === 'ios' && handleSuspension(stage)])
 
     function noteTap({ action, taskId }) {
         if (action === 'pause-all') {
@@ -83,7 +90,7 @@ export function createBackground(core, { collections }) {
         /** For an alarm or the periodic task: starts what is due, and resolves when nothing is left running. */
         async wake() {
             await catchUp()
-            while (isDownloading()) {
+            while (hasActiveTransfers(core)) {
                 await sleep(clock, SECOND_MS)
             }
             await sync()
@@ -92,9 +99,9 @@ export function createBackground(core, { collections }) {
 
         start() {
             cleanUps.add(
-                core.download.changes.subscribe(noteTaskChange),
+                core.download.changes.subscribe(handleTaskChange),
                 core.download.runner.onBusy(sync),
-                lifecycle.subscribe(noteStage),
+                lifecycle.subscribe(handleLifecycleChange),
                 notifications.subscribe(noteTap),
                 links.subscribe((text) => (state.visit = { text: readIncomingText(text) })),
                 repeatEvery(clock, SECOND_MS, sync),

@@ -29,22 +29,35 @@ export function describeService({ download }) {
     return body ? { title: t('notification.waiting', { count: waiting.length }), body, fraction: null, pauseLabel } : null
 }
 
-/** Gives the function that brings the foreground service in line with the downloads. */
-export function createServiceKeeper(core) {
-    const { background } = core.device
-    let shown = 'null'
+/** A transfer outlasts its task's `running` state while it flushes, and the next task may start only when it has ended. */
+export const hasActiveTransfers = ({ download }) =>
+    download.runner.runningIds().length > 0 || download.list().some(isRunning)
 
-    return async ({ isForced = false } = {}) => {
-        const wanted = describeService(core)
-        if (JSON.stringify(wanted) === shown && !(isForced && wanted)) {
-            return
+/**
+ * Returns a function that starts, updates or stops the foreground service to match the downloads. Timers stop with the
+ * service, so `beforeStop` must complete any work that is waiting for one.
+ */
+export function createServiceUpdater(core, { beforeStop }) {
+    const { background } = core.device
+    const isServiceNeeded = () => hasActiveTransfers(core) || describeService(core) !== null
+    let shownStatusJson = null
+
+    async function stopService() {
+        await beforeStop()
+        // A task may have started meanwhile, and Android would refuse to restart the service from the background.
+        if (!isServiceNeeded()) {
+            await background.release()
+            shownStatusJson = null
         }
-        shown = JSON.stringify(wanted)
-        if (wanted) {
-            return background.keepAwake(wanted)
+    }
+
+    return async function updateService({ isForced = false } = {}) {
+        const status = describeService(core)
+        if (status && (isForced || JSON.stringify(status) !== shownStatusJson)) {
+            shownStatusJson = JSON.stringify(status)
+            await background.keepAwake(status)
+        } else if (!status && shownStatusJson !== null && !hasActiveTransfers(core)) {
+            await stopService()
         }
-        // Timers stop with the service, and with them any save that is still due.
-        core.quota.settle()
-        await core.save().finally(background.release)
     }
 }
