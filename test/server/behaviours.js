@@ -116,3 +116,34 @@ export const BEHAVIOURS = {
         request.openCount > 0 ? replyWithPage() : serveFile(request, content),
     ),
 }
+
+// The handlers below need a particular file name, request context or clock, so they are not in BEHAVIOURS.
+
+/** Serves a stored gzip archive and labels it `Content-Encoding: gzip`. */
+export const serveGzipLabelled = (archive) => (request) => serveFile(request, archive, { 'content-encoding': 'gzip' })
+
+/** Compresses `content` regardless of Accept-Encoding. */
+export const serveCompressed = (content) => serveGzipLabelled(contentOf(gzipSync(bytesOf(content))))
+
+/** Responds with 403 unless the request has every header in `expectedHeaders`. */
+export const requireHeaders = (content, expectedHeaders) => (request) =>
+    Object.entries(expectedHeaders).every(([name, value]) => request.headers[name] === value)
+        ? serveFile(request, content)
+        : replyWith(403)
+
+/** Stalls at 99% of the file in every response that starts before 98%. */
+export const goSilentAt99Percent = (content) => (request) => {
+    const reply = serveFile(request, content)
+    const silentAfterBytes = Math.floor(0.99 * content.sizeBytes) - reply.body.start
+    return reply.body.start < 0.98 * content.sizeBytes ? { ...reply, silentAfterBytes } : reply
+}
+
+/** A file that a test can replace. `getHeaders(version)` returns the validators of each version, counted from 1. */
+export function createReplaceableFile(initialContent, getHeaders = (version) => ({ etag: `"${version}"` })) {
+    const versions = [initialContent]
+    return {
+        handle: (request) => serveFile(request, versions.at(-1), getHeaders(versions.length)),
+        replaceContent: (content) => void versions.push(content),
+        getVersion: () => versions.length,
+    }
+}

@@ -3,6 +3,7 @@ import fs from 'node:fs'
 import os from 'node:os'
 import path from 'node:path'
 import { pipeline } from 'node:stream/promises'
+import { sumOf } from '../../src/util/list.js'
 
 export const makeTempFolder = () => fs.mkdtempSync(path.join(os.tmpdir(), 'tributary-'))
 
@@ -18,4 +19,10 @@ export async function hashFile(file) {
 export function listFiles(folder) {
     const names = fs.existsSync(folder) ? fs.readdirSync(folder, { recursive: true }) : []
     return names.filter((name) => fs.statSync(path.join(folder, name), { throwIfNoEntry: false })?.isFile()).sort()
+}
+
+/** The total size of the files under `directory`. A file that is deleted meanwhile counts as 0. */
+export function countBytesIn(directory) {
+    const getSize = (name) => fs.statSync(path.join(directory, name), { throwIfNoEntry: false })?.size ?? 0
+    return sumOf(listFiles(directory), getSize)
 }

@@ -3,6 +3,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises'
 /** A clock that jumps to the next timer whenever nothing else is happening, so that minutes pass in milliseconds. */
 export function createVirtualClock(startsAt = Date.UTC(2027, 0, 4, 12)) {
     const timers = []
+    const realOperations = new Set()
     let elapsedMs = 0
 
     function after(ms, run) {
@@ -15,6 +16,10 @@ export function createVirtualClock(startsAt = Date.UTC(2027, 0, 4, 12)) {
     async function runUntil(isDone, limitMs) {
         const deadline = elapsedMs + limitMs
         for (await nextTurn(); !isDone(); await nextTurn()) {
+            if (realOperations.size > 0) {
+                await Promise.allSettled(realOperations)
+                continue
+            }
             if (!(timers[0]?.at <= deadline)) {
                 elapsedMs = deadline
                 return false
@@ -34,7 +39,14 @@ export function createVirtualClock(startsAt = Date.UTC(2027, 0, 4, 12)) {
         return promise
     }
 
+    /** Stops virtual time until `promise`, which waits on real I/O, settles. Otherwise machine load would change results. */
+    function freezeDuring(promise) {
+        realOperations.add(promise)
+        return promise.finally(() => realOperations.delete(promise))
+    }
+
     return {
+        freezeDuring,
         now: () => startsAt + elapsedMs,
         elapsed: () => elapsedMs,
         after,
