@@ -5,33 +5,40 @@ import { hasStrongValidator } from './reply.js'
 const FORGIVEN_BAD_REPLIES = 3
 
 /**
- * Which held bytes the server must repeat before they are joined: the tail of each piece that is in doubt, as all are
- * after an unclean stop, and one spot check when the bytes came from more than one reply.
+ * Decides which stored bytes are fetched again and compared before the join. The tail of a doubted piece always is, and
+ * every piece is doubted after an unclean stop. Bytes from more than one response are also spot-checked.
  */
 export function createChecks(transfer, { pieces, pieceHolding }) {
     const { remote, needsCheck, rangeStart } = transfer.task()
     const isValidated = hasStrongValidator(remote)
     const doubted = new Set(needsCheck ? pieces.filter((piece) => lengthOf(piece) > 1) : [])
+    const spotChecked = new Set()
     let discardsLeft = doubted.size + FORGIVEN_BAD_REPLIES
-    let wantsSpotCheck = pieces.length > 1 || rangeStart > 0
+    let needsSpotChecks = pieces.length > 1 || rangeStart > 0
     let areRangesProven = false
 
-    /** The oldest bytes. If the server still has them, the file has not changed under us. */
-    function pieceToSpotCheck() {
-        const isDue = remote.acceptsRanges && wantsSpotCheck && !(areRangesProven && isValidated)
-        const piece = isDue && pieceHolding(rangeStart)
-        return piece && lengthOf(piece) > 1 ? piece : null
+    /**
+     * With a strong validator, one comparison proves that the server labels its ranges correctly. Without one, any piece
+     * may be of an older version, so each is compared.
+     */
+    function listPendingSpotChecks() {
+        if (!remote.acceptsRanges || !needsSpotChecks || (isValidated && areRangesProven)) {
+            return []
+        }
+        const candidates = isValidated ? [pieceHolding(rangeStart)] : pieces
+        return candidates.filter((piece) => piece && lengthOf(piece) > 1 && !spotChecked.has(piece))
     }
 
     return {
         isDoubted: (piece) => doubted.has(piece),
-        areDone: () => doubted.size === 0 && !pieceToSpotCheck(),
-        // With no validator, only a check made after every other byte is in says anything.
-        next: ({ isLast }) =>
-            [...doubted, (isValidated || isLast) && pieceToSpotCheck()].find((piece) => piece && !piece.isBusy),
+        areDone: () => doubted.size === 0 && listPendingSpotChecks().length === 0,
+        // Without a validator, a spot check is conclusive only after every byte has been fetched.
+        findNextPiece: ({ isFetched }) =>
+            [...doubted, ...(isValidated || isFetched ? listPendingSpotChecks() : [])].find((piece) => !piece.isBusy),
 
         noteAnotherReply() {
-            wantsSpotCheck = true
+            needsSpotChecks = true
+            spotChecked.clear()
         },
 
         doubt(piece) {
@@ -41,9 +48,11 @@ export function createChecks(transfer, { pieces, pieceHolding }) {
             }
         },
 
-        noteRepeated(piece, overlap, { isCheckOnly }) {
+        noteRepeated(piece, overlap, { isSpotCheck }) {
             if (overlap?.bytes.length > 0) {
-                wantsSpotCheck &&= !(isCheckOnly && piece === pieceToSpotCheck() && !doubted.has(piece))
+                if (isSpotCheck) {
+                    spotChecked.add(piece)
+                }
                 areRangesProven = true
                 doubted.delete(piece)
             }

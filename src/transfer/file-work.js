@@ -9,7 +9,7 @@ import { OVERLAP_BYTES, readOverlap } from './overlap.js'
 import { ROUND_TRIPS_TO_CONNECT } from './pace.js'
 import { loadPieces } from './pieces.js'
 import { createRangeWork } from './range-work.js'
-import { isSameVersion } from './reply.js'
+import { hasStrongValidator, isSameVersion } from './reply.js'
 import { adoptVersion, setNote } from './version.js'
 
 /** Where the first request takes up, and what it must repeat to prove that it is the same file. */
@@ -18,11 +18,14 @@ async function findResumePoint(files, task, pieces) {
         // A portion's offsets wait for the file's size.
         return { start: 0, asked: { start: 0, end: task.portion ? KIB : Infinity }, overlap: null }
     }
-    const wanted = wantedSpan(task)
-    const start = findGaps(wanted, pieces)[0]?.start ?? wanted.end
+    const taskSpan = wantedSpan(task)
+    // Without a validator only an overlap can verify a renewed link, and a gap at the very start has none.
+    const needsOverlap = task.isLinkOnTrial && !hasStrongValidator(task.remote) && pieces.some(lengthOf)
+    const start =
+        findGaps(taskSpan, pieces).find((gap) => !needsOverlap || gap.start > taskSpan.start)?.start ?? taskSpan.end
     const piece = pieces.find(({ end }) => end === start)
     const overlap = piece && lengthOf(piece) > 0 ? await readOverlap(files, piece, OVERLAP_BYTES) : null
-    return { start, asked: { start: overlap?.start ?? start, end: wanted.end || Infinity }, overlap }
+    return { start, asked: { start: overlap?.start ?? start, end: taskSpan.end || Infinity }, overlap }
 }
 
 /** One attempt at a file, as work for the scheduler: a first request, and then the ranges that its reply allows. */

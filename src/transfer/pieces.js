@@ -32,14 +32,15 @@ export async function loadPieces(files, task) {
 
 /**
  * Batches the network's small arrays into large appends to the file that `opening` resolves to. Nothing is written after
- * a failed write, so the file is always a true prefix.
+ * a failed write, so the file is always a true prefix. The first append is `firstBlockFraction` of a full block.
  */
-export function createAppender({ files, opening, isPicked = false, sizeBytes = 0, onError }) {
+export function createAppender({ files, opening, isPicked = false, sizeBytes = 0, firstBlockFraction = 1, onError }) {
     const blockBytes = isPicked ? PICKED_BLOCK_BYTES : OWN_BLOCK_BYTES
     let writing = opening
     let block = null
     let spareBlock = null
     let filledBytes = 0
+    let flushAtBytes = blockBytes * firstBlockFraction
     writing.catch(onError)
 
     function flush() {
@@ -48,6 +49,7 @@ export function createAppender({ files, opening, isPicked = false, sizeBytes = 0
         const sizeAfter = (sizeBytes += filledBytes)
         block = null
         filledBytes = 0
+        flushAtBytes = blockBytes
         writing = writing.then(async (ref) => {
             await appendChecked(files, ref, bytes, sizeAfter)
             spareBlock = full
@@ -61,17 +63,17 @@ export function createAppender({ files, opening, isPicked = false, sizeBytes = 0
             block = spareBlock ?? new Uint8Array(blockBytes)
             spareBlock = null
         }
-        const roomBytes = blockBytes - filledBytes
-        if (bytes.length < roomBytes) {
+        const freeBytes = flushAtBytes - filledBytes
+        if (bytes.length < freeBytes) {
             block.set(bytes, filledBytes)
             filledBytes += bytes.length
             return
         }
-        block.set(bytes.subarray(0, roomBytes), filledBytes)
-        filledBytes = blockBytes
+        block.set(bytes.subarray(0, freeBytes), filledBytes)
+        filledBytes = flushAtBytes
         flush()
-        if (bytes.length > roomBytes) {
-            write(bytes.subarray(roomBytes))
+        if (bytes.length > freeBytes) {
+            write(bytes.subarray(freeBytes))
         }
     }
 

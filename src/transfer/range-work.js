@@ -38,7 +38,8 @@ export function createRangeWork(transfer, { link, habits, pieces, window, roundT
         isAllowed: () => joinsEarly && isTrusted && checks.areDone(),
     })
     let isTrusted = false
-    let isLinkReusable = false
+    // Several pieces from this link show that it is not single-use, so the first response need not read past stored bytes.
+    let isLinkReusable = pieces.length > 1 && !task.isLinkOnTrial
     let hasEnded = false
     let laneCount = threads
 
@@ -100,8 +101,9 @@ export function createRangeWork(transfer, { link, habits, pieces, window, roundT
                 claim,
                 onVerified() {
                     isTrusted = true
-                    checks.noteRepeated(piece, answer.overlap, { isCheckOnly: lengthOf(span) === 0 })
+                    checks.noteRepeated(piece, answer.overlap, claim)
                 },
+                isValidated: hasStrongValidator(remote),
                 onDoubt: checks.doubt,
                 renewClaim: () => renewClaim(claim),
             })
@@ -148,8 +150,9 @@ export function createRangeWork(transfer, { link, habits, pieces, window, roundT
     })
 
     function offerCheck() {
-        const piece = checks.next({ isLast: claims.size === 0 })
-        return piece && offer({ start: piece.end, end: piece.end, piece })
+        const isFetched = [...claims].every((claim) => claim.isSpotCheck)
+        const piece = checks.findNextPiece({ isFetched })
+        return piece && offer({ start: piece.end, end: piece.end, piece, isSpotCheck: isFetched })
     }
 
     function offerHelp({ idleCount, pace }) {

@@ -4,6 +4,9 @@ import { lengthOf } from '../file/spans.js'
 import { repeats } from './overlap.js'
 import { createAppender } from './pieces.js'
 
+// Connections of equal speed would otherwise fill their write buffers in step, and one kill could lose 16 full blocks.
+const FIRST_BLOCK_FRACTIONS = [1, 0.75, 0.5, 0.25]
+
 /**
  * Moves one reply's body into pieces. Bytes before `claim.start` are already held: they are passed over, and compared
  * where `overlap` has them. When the claim is used up, `renewClaim()` may give it more and returns whether it did.
@@ -18,6 +21,7 @@ export async function receive({
     reply,
     span,
     overlap,
+    isValidated,
     onVerified,
     onDoubt,
     renewClaim,
@@ -36,7 +40,8 @@ export async function receive({
     }
 
     function openPiece() {
-        claim.piece ??= ledger.pieceEndingAt(position)
+        // No overlap was compared with this piece, so only a validator shows that it is of the same version.
+        claim.piece ??= isValidated ? ledger.pieceEndingAt(position) : null
         const opening = claim.piece ? Promise.resolve(claim.piece) : files.create(folder, String(position))
         if (!claim.piece) {
             claim.piece = { ref: `${folder}/${position}`, start: position, end: position }
@@ -50,6 +55,7 @@ export async function receive({
             opening: opening.then(({ ref }) => ref),
             isPicked: !isOwnRef(claim.piece.ref),
             sizeBytes: lengthOf(claim.piece),
+            firstBlockFraction: FIRST_BLOCK_FRACTIONS[ledger.pieces.indexOf(claim.piece) % FIRST_BLOCK_FRACTIONS.length],
             onError: fail,
         })
     }
