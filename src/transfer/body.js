@@ -4,6 +4,26 @@ const SNIFFED_BYTES = 512
 
 const sniff = (bytes) => new TextDecoder().decode(bytes.subarray(0, SNIFFED_BYTES))
 
+/**
+ * Wraps `reply.read` so that an exception from `onBytes` aborts the request and rejects the read. The device calls
+ * `onBytes` from its own event handler, where the exception would be uncaught or reported as a network error.
+ */
+export function catchConsumerErrors(reply) {
+    const read = (onBytes) =>
+        new Promise((resolve, reject) => {
+            function consumeBytes(bytes) {
+                try {
+                    onBytes(bytes)
+                } catch (error) {
+                    reject(error)
+                    reply.close()
+                }
+            }
+            reply.read(consumeBytes).then(resolve, reject)
+        })
+    return { ...reply, read }
+}
+
 /** Waits for a reply's first bytes, and gives the reply with their text as `opening`. Its `read` still has every byte. */
 export async function peek(reply) {
     const early = []
@@ -13,7 +33,7 @@ export async function peek(reply) {
     })
     const ended = reply.read((bytes) => deliver(bytes))
     await Promise.race([begun, ended])
-    return {
+    return catchConsumerErrors({
         ...reply,
         opening: early.length > 0 ? sniff(early[0]) : '',
         read(onBytes) {
@@ -21,10 +41,10 @@ export async function peek(reply) {
             deliver = onBytes
             return ended
         },
-    }
+    })
 }
 
-/** A body's first bytes. The caller ends the request. */
+/** The first `byteCount` bytes of a body, or fewer if it ends early. The caller aborts the request. */
 export function readOpening(reply, byteCount) {
     const opening = new Uint8Array(byteCount)
     let filledBytes = 0
@@ -37,7 +57,7 @@ export function readOpening(reply, byteCount) {
                 resolve(opening)
             }
         }
-        reply.read(onBytes).then(() => resolve(opening), reject)
+        reply.read(onBytes).then(() => resolve(opening.subarray(0, filledBytes)), reject)
     })
 }
 

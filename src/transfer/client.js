@@ -2,6 +2,7 @@ import { LIMIT, SECOND_MS } from '../constant.js'
 import { Failure } from '../failure.js'
 import { onAbort, stopIfAborted } from '../util/abort.js'
 import { isWebUrl, parseUrl } from '../util/url.js'
+import { catchConsumerErrors } from './body.js'
 import { createCookieJar } from './cookie-jar.js'
 
 const REDIRECTS = [301, 302, 303, 307, 308]
@@ -9,7 +10,8 @@ const SUCCESSES = [200, 203, 206]
 const DEFAULT_USER_AGENT = 'Mozilla/5.0 (Mobile) Tributary/1.0'
 const SHORT_BODY_BYTES = 4096
 
-function belongsTo(origin, url) {
+/** Whether credentials for `origin` may be sent to `url`: the same origin, or its upgrade to https. */
+export function isWithinOrigin(origin, url) {
     return url.origin === origin || url.origin === origin?.replace(/^http:/, 'https:')
 }
 
@@ -35,7 +37,7 @@ export function createClient(device, context = {}) {
     const jar = createCookieJar()
 
     async function headersFor(url, range) {
-        const isHome = belongsTo(context.origin, url)
+        const isHome = isWithinOrigin(context.origin, url)
         const browserCookies = context.usesBrowserCookies ? await device.cookies.get(url.href) : null
         const headers = {
             accept: '*/*',
@@ -62,7 +64,8 @@ export function createClient(device, context = {}) {
             const address = url.origin + url.pathname + url.search
             const reply = await device.http.request({ url: address, method, headers, asSent, signal: controller.signal })
             jar.keep(url, reply.headers['set-cookie'])
-            return { ...reply, url: address, close, read: (onBytes) => reply.read(onBytes).finally(stopListening) }
+            const read = (onBytes) => reply.read(onBytes).finally(stopListening)
+            return catchConsumerErrors({ ...reply, url: address, close, read })
         } catch (error) {
             close()
             throw error

@@ -21,7 +21,9 @@ export function parseContentRange(text) {
 
 /** Which bytes of the file a reply holds, or null where its headers contradict each other. */
 function readSpan({ status, headers, isDecoded }) {
-    const length = isDecoded ? null : readCount(headers['content-length'])
+    // Transfer-Encoding overrides Content-Length (RFC 9112, section 6.3).
+    const isChunked = /chunked/i.test(headers['transfer-encoding'] ?? '')
+    const length = isDecoded || isChunked ? null : readCount(headers['content-length'])
     const range = parseContentRange(headers['content-range'])
     const agrees = range !== null && (length === null || length === range.end - range.start)
     if (status !== 206 && !agrees) {

@@ -41,6 +41,10 @@ export function runConnections({ device: { clock }, budget, account, signal, liv
         while (!failure) {
             const idleCount = Math.min(threads, cap.limit(), member.mostSeats()) - flights.size
             const job = idleCount > 0 && work.next({ idleCount, pace })
+            if (!job && flights.size === 0 && !work.isDone()) {
+                // A response without ranges ended early and no job can continue it, so only a new attempt makes progress.
+                fail(new Failure('connection-lost'))
+            }
             const seat = job && (job.isUrgent || account.available() > 0) && member.takeSeat(job.host)
             if (!seat) {
                 break
