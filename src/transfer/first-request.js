@@ -4,9 +4,9 @@ import { suggestName } from '../file/names.js'
 import { wholeNameOf } from '../file/portion.js'
 import { lengthOf } from '../file/spans.js'
 import { peek } from './body.js'
-import { isCompressedFile, isPageInstead } from './content.js'
+import { isCompressedFile, isPageInstead, startsLikeHtml } from './content.js'
 import { mayMeanRangeRefused } from './faults.js'
-import { describeReply, isSameVersion } from './reply.js'
+import { describeReply, hasStrongValidator, isSameVersion } from './reply.js'
 
 const SMALLER_REQUEST_BYTES = [MIB, 64 * KIB, 8 * KIB]
 const PEEKED_UP_TO_BYTES = 64 * KIB
@@ -57,6 +57,14 @@ function createVersionPoll(ours) {
     }
 }
 
+/** Whether a response that is not version `ours` is a sign-in or error body, rather than a new version of the file. */
+function isErrorBody(ours, theirs, opening) {
+    const hasBecomeText = /^text\/|json|xml/.test(theirs.mimeType ?? '') || startsLikeHtml(opening)
+    const hasLostValidator = hasStrongValidator(ours) && !theirs.etag && !theirs.lastModified
+    const isShort = theirs.totalBytes !== null && theirs.totalBytes < Math.min(ours.totalBytes, PEEKED_UP_TO_BYTES)
+    return (ours.mimeType !== theirs.mimeType && hasBecomeText) || (isShort && hasLostValidator) || theirs.totalBytes === 0
+}
+
 /**
  * An attempt's first request, for all of `span`, repeated until its reply can be used. `ours` is the version whose bytes
  * we hold, if any. Gives `{ reply, span, remote, name }`.
@@ -82,8 +90,8 @@ export async function sendFirstRequest({ link, url, habits, task, ours, span: as
             reply = await peek(reply)
         }
         const isOtherVersion = ours && !isSameVersion(ours, remote)
-        const isOtherKind = isOtherVersion && ours.mimeType !== mimeType && /^text\/|json|xml/.test(mimeType ?? '')
-        if (isOtherKind || (span?.start === 0 && isPageInstead(reply, { mimeType, name: task.fileName }))) {
+        const isPage = span?.start === 0 && isPageInstead(reply, { mimeType, name: task.fileName })
+        if (isPage || (isOtherVersion && isErrorBody(ours, remote, reply.opening))) {
             reply.close()
             Object.assign(habits, createHabits())
             throw new Failure('web-page')
