@@ -8,6 +8,7 @@ import { planStream } from './hls/playlist.js'
 import { OVERLAP_BYTES, repeats } from './overlap.js'
 import { versionFolder } from './pieces.js'
 import { createTextFetcher } from './playlist-text.js'
+import { describeReply } from './reply.js'
 import { withRetries } from './retries.js'
 import { runConnections } from './scheduler.js'
 import { createSegmentAsker } from './segment-request.js'
@@ -19,24 +20,33 @@ const CONVERTING = 'converting.mp4'
 const CONVERTED = 'converted.mp4'
 
 /** Two playlists can list the same names for different media, so the start of one segment is fetched again. */
-async function repeatsHeldSegment({ device: { files, clock }, signal, task }, plan, ask) {
-    const held = (await files.list(versionFolder(task()))).filter(({ name }) => /^\d+$/.test(name))
-    const { ref, name: index } = maxBy(held, ({ name }) => Number(name)) ?? {}
+async function matchesStoredSegment({ device: { files, clock }, signal, task }, plan, ask) {
+    const segmentFiles = (await files.list(versionFolder(task()))).filter(({ name }) => /^\d+$/.test(name))
+    const { ref, name: index } = maxBy(segmentFiles, ({ name }) => Number(name)) ?? {}
     if (!ref) {
         return true
     }
-    const ours = { start: 0, bytes: await files.read(ref, 0, OVERLAP_BYTES) }
+    const stored = { start: 0, bytes: await files.read(ref, 0, OVERLAP_BYTES) }
     const start = plan.resources[index].range?.start ?? 0
     return withDeadline({ clock, ms: MINUTE_MS, signal }, async (deadline) => {
-        const reply = await ask(plan.resources[index], { start, end: start + ours.bytes.length }, deadline)
-        return repeats(ours, 0, await readOpening(reply, ours.bytes.length))
+        // Returning false discards every segment, so an inconclusive response throws and is retried instead.
+        const reply = await ask(plan.resources[index], { start, end: start + stored.bytes.length }, deadline)
+        if (start > 0 && describeReply(reply).span?.start !== start) {
+            throw new Failure('no-ranges')
+        }
+        const receivedBytes = await readOpening(reply, stored.bytes.length)
+        const isMatch = repeats(stored, 0, receivedBytes)
+        if (isMatch && receivedBytes.length < stored.bytes.length) {
+            throw new Failure('connection-lost')
+        }
+        return isMatch
     })
 }
 
 async function adoptStream(transfer, plan, ask) {
     const task = transfer.task()
     const versionId = (await transfer.device.crypto.hashText(plan.fingerprint)).slice(0, 16)
-    if (task.remote?.versionId !== versionId || !(await repeatsHeldSegment(transfer, plan, ask))) {
+    if (task.remote?.versionId !== versionId || !(await matchesStoredSegment(transfer, plan, ask))) {
         if (task.remote && task.isLinkOnTrial) {
             throw new Failure('different-file')
         }
@@ -75,12 +85,16 @@ async function fetchSegments(transfer) {
     transfer.update({ isFetched: false })
     await withRetries(transfer, attempt, measureProgress)
 
-    const folder = versionFolder(transfer.task())
-    await device.files.remove(`${folder}/${PLAN}`)
-    const { ref } = await device.files.create(folder, PLAN)
-    await device.files.append(ref, new TextEncoder().encode(JSON.stringify(plan)))
-    transfer.update({ isFetched: true })
+    await savePlan(device, transfer.task(), plan)
+    await transfer.commit({ isFetched: true })
     return plan
+}
+
+/** Saves what the converter reads. `resources` is omitted because its URLs can contain tokens. */
+async function savePlan({ files }, task, { renditions, durationSeconds }) {
+    await files.remove(`${versionFolder(task)}/${PLAN}`)
+    const { ref } = await files.create(versionFolder(task), PLAN)
+    await files.append(ref, new TextEncoder().encode(JSON.stringify({ renditions, durationSeconds })))
 }
 
 /** The plan of a stream whose segments are all in, so that converting needs no network. */
