@@ -5,12 +5,25 @@ import { nextPortion, wholeNameOf } from '../file/portion.js'
 import { parseHash } from '../input/hash.js'
 import { checkWithin } from '../input/number.js'
 import { toPortionInput } from '../input/portion.js'
+import { isWithinOrigin } from '../transfer/client.js'
 import { recallOutput } from '../transfer/destination.js'
 import { readRequest } from './draft.js'
 import { checkHash } from './task-run.js'
 import { canPause, canResume, FRESH_RUN } from './task.js'
 
 const WAITING_AGAIN = { state: 'pending', pauseReason: null, waitingFor: null, error: null, errorMessage: null }
+
+/** The context for a renewed link. The old context's credentials are kept only if `url` is within their origin. */
+function mergeContexts(oldContext, { url, context }) {
+    if (!oldContext) {
+        return context
+    }
+    if (isWithinOrigin(oldContext.origin, new URL(url))) {
+        return { ...oldContext, ...context }
+    }
+    const { origin, referer, userAgent, usesBrowserCookies } = oldContext
+    return context ?? { origin, referer, userAgent, usesBrowserCookies }
+}
 
 export function createDownloadActions({ core, tasks, secrets, runner }) {
     const { device } = core
@@ -85,12 +98,11 @@ export function createDownloadActions({ core, tasks, secrets, runner }) {
         async renewLink(id, draft) {
             const old = await secrets.load(tasks.get(id)).catch(() => ({}))
             const { url, context } = readRequest({ ...draft, url: draft.url?.trim() || old.url })
-            const keptContext = !context || context.origin === old.context?.origin ? old.context : null
             await runner.whileStopped(id, async (task) => {
                 await tasks.commit(id, { isLinkOnTrial: task.isLinkOnTrial || url !== old.url })
                 const link = await secrets.save(id, {
                     url,
-                    context: (context || keptContext) && { ...keptContext, ...context },
+                    context: mergeContexts(old.context, { url, context }),
                     pageUrl: draft.pageUrl ?? old.pageUrl,
                 })
                 tasks.update(id, { ...link, ...WAITING_AGAIN })

@@ -10,6 +10,8 @@ const LONGEST_NAME_BYTES = 255
 const EXTENSION = /(\.tar)?(\.[a-z0-9]{1,8})?(\.bytes-\d+-\d+-of-\d+\.part|\.\d{3,6})?$/i
 const LONGEST_EXTENSION = 80
 const SERVER_SCRIPT = /\.(php\d?|aspx?|ashx|jsp|cgi|do|action)$/i
+// As in `/report.pdf;jsessionid=1A2B`.
+const PATH_PARAMETERS = /;\w+=.*$/
 // These can make "gpj.apk" read as "kpa.jpg".
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e\u2066-\u2069]/g
 
@@ -20,11 +22,13 @@ export function splitName(name) {
 
 export const typeOfName = (name) => (name.includes('.') && mime.getType(name)) || UNKNOWN_TYPE
 
-/** Cuts the stem by bytes, never inside a character, so that the ending still fits. */
+/** Truncates `stem` at a character boundary so that `stem + ending` is a legal name of at most 255 UTF-8 bytes. */
 export function fitName(stem, ending) {
     const encoder = new TextEncoder()
-    const kept = encoder.encode(stem).subarray(0, LONGEST_NAME_BYTES - encoder.encode(ending).length)
-    return new TextDecoder().decode(kept).replace(/\ufffd$/, '') + ending
+    const stemBytes = encoder.encode(stem).subarray(0, LONGEST_NAME_BYTES - encoder.encode(ending).length)
+    const truncatedStem = new TextDecoder().decode(stemBytes).replace(/\ufffd$/, '')
+    // Truncation can expose a trailing dot or space, which FAT volumes do not allow.
+    return `${truncatedStem || FALLBACK_NAME}${ending}`.replace(/[. ]+$/, '')
 }
 
 /** A name that is legal on every volume, stays inside its folder and is not hidden. */
@@ -48,7 +52,7 @@ function nameInDisposition(disposition) {
 
 function nameInLink(url) {
     const lastSegment = parseUrl(url)?.pathname.split('/').filter(Boolean).pop() ?? ''
-    return decodePercents(lastSegment).replace(SERVER_SCRIPT, '')
+    return decodePercents(lastSegment.replace(PATH_PARAMETERS, '')).replace(SERVER_SCRIPT, '')
 }
 
 /** `urls` are the addresses that lead to the file, most telling first. */
