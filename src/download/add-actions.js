@@ -69,6 +69,8 @@ export function createAddActions({ core, tasks, secrets }) {
                 core.schedule.save({ targetType: 'task', targetId, startAt: draft.startAt, labelId: draft.labelId }),
             )
         }
+        // The saver reports a failed save and retries it, so the tasks stay added.
+        await core.save().catch(() => {})
         return ids
     }
 

@@ -29,6 +29,8 @@ export function createRemoveActions({ core, tasks, secrets, runner }) {
         const marked = ids.filter((id) => tasks.get(id)?.removal)
         const errors = new Map()
         await Promise.all(marked.map(runner.stop))
+        // `removal` is saved before any file is deleted. A failed save is ignored: deleting must work on a full disk.
+        await core.save().catch(() => {})
         for (const id of marked) {
             await eraseFiles(tasks.get(id)).catch((error) => errors.set(id, error))
             await breathe()

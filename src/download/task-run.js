@@ -12,7 +12,6 @@ export async function runTask({ core, tasks, secrets }, id, options) {
     const { device } = core
     const task = () => tasks.get(id)
     const update = (fields) => tasks.update(id, fields)
-    const commit = (fields) => tasks.commit(id, fields)
     const finished = () => ({
         state: 'completed',
         pauseReason: null,
@@ -20,12 +19,27 @@ export async function runTask({ core, tasks, secrets }, id, options) {
         completedAt: new Date(device.clock.now()).toISOString(),
     })
 
+    function commit(fields) {
+        // An output in a picked directory has its final path from the start.
+        if (fields.output?.ref) {
+            takeOverPath(fields.output.ref)
+        }
+        return tasks.commit(id, fields)
+    }
+
     async function removeReplacedFile() {
         const { replaces } = task()
         if (replaces) {
-            await commit({ replaces: null })
             await device.files.remove(replaces).catch(() => {})
+            await commit({ replaces: null })
         }
+    }
+
+    /** The expected hash can be edited while the file is being hashed, which invalidates the result. */
+    async function verifyHash() {
+        const { expectedHash } = task()
+        const result = expectedHash && (await checkHash(device, task(), options.signal))
+        return task().expectedHash === expectedHash ? result : verifyHash()
     }
 
     async function fetchInto(folder) {
@@ -76,6 +90,6 @@ export async function runTask({ core, tasks, secrets }, id, options) {
     }
     if (task().state !== 'completed' && !options.signal.aborted) {
         update({ state: 'verifying' })
-        update({ ...(task().expectedHash && (await checkHash(device, task(), options.signal))), ...finished() })
+        update({ ...(await verifyHash()), ...finished() })
     }
 }

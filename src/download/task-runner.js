@@ -1,9 +1,11 @@
 import { ref } from 'valtio/vanilla'
 import { toProblem } from '../failure.js'
+import { lengthOf } from '../file/spans.js'
 import { describeProblem } from '../locale/index.js'
 import { createConnectionBudget } from '../transfer/connection-budget.js'
 import { createLiveView } from '../transfer/index.js'
 import { createMeter } from '../transfer/meter.js'
+import { loadPieces } from '../transfer/pieces.js'
 import { createEmitter } from '../util/emitter.js'
 import { sumOf } from '../util/list.js'
 import { repeatEvery } from '../util/repeat.js'
@@ -13,16 +15,20 @@ import { sizeOf } from './task.js'
 
 const PROGRESS_INTERVAL_MS = 250
 
-function describeFailure(task, error) {
-    const problem = toProblem(error)
+/** The free space that a task needs to finish: its remaining bytes, and a copy of what is joined or converted. */
+function estimateNeededBytes(task, pieces) {
     const sizeBytes = sizeOf(task)
-    if (problem.code === 'disk-full' && sizeBytes !== null) {
-        // A join needs room for one chunk more than the file, and a conversion for the file again.
-        const spareBytes = task.isStream ? sizeBytes : Math.ceil(sizeBytes / Math.max(1, task.chunks.length))
-        Object.assign(problem, {
-            code: 'needs-room',
-            details: { neededBytes: sizeBytes - task.downloadedBytes + spareBytes },
-        })
+    const chunkBytes = Math.ceil(sizeBytes / Math.max(1, task.chunks.length))
+    const largestPieceBytes = Math.max(0, ...pieces.map(lengthOf))
+    // The join copies one piece at a time, and a piece can still grow into the next chunk.
+    const copyBytes = task.isStream ? sizeBytes : Math.min(sizeBytes, largestPieceBytes + chunkBytes)
+    return sizeBytes - task.downloadedBytes + copyBytes
+}
+
+function describeFailure(task, error, pieces) {
+    const problem = toProblem(error)
+    if (problem.code === 'disk-full' && sizeOf(task) !== null) {
+        Object.assign(problem, { code: 'needs-room', details: { neededBytes: estimateNeededBytes(task, pieces ?? []) } })
     }
     return {
         state: 'failed',
@@ -35,7 +41,7 @@ function describeFailure(task, error) {
 
 /** Runs tasks' transfers. Only the dispatcher starts one. */
 export function createTaskRunner({ core, tasks, secrets }) {
-    const { clock } = core.device
+    const { clock, files } = core.device
     const { progress, totals } = tasks.state
     const budget = createConnectionBudget(clock)
     const meter = createMeter({ clock, quota: core.quota, speedLimit: () => core.settings.saved.speedLimit })
@@ -59,10 +65,15 @@ export function createTaskRunner({ core, tasks, secrets }) {
 
     async function run(id, options) {
         const error = await runTask({ core, tasks, secrets }, id, options).catch((thrown) => thrown)
+        const { live } = options
+        if (error?.code === 'disk-full' && live.pieces) {
+            // The live view includes buffered bytes that were never written.
+            live.pieces = await loadPieces(files, tasks.get(id)).catch(() => live.pieces)
+        }
         const hasFailed = error && !options.signal.aborted && tasks.get(id).state !== 'completed'
-        tasks.update(id, measureTask(tasks.get(id), options.live, { unfinishedState: hasFailed ? 'failed' : 'pending' }))
+        tasks.update(id, measureTask(tasks.get(id), live, { unfinishedState: hasFailed ? 'failed' : 'pending' }))
         if (hasFailed) {
-            tasks.update(id, describeFailure(tasks.get(id), error))
+            tasks.update(id, describeFailure(tasks.get(id), error, live.pieces))
         }
         runs.delete(id)
         publish(id, null)

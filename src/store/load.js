@@ -17,12 +17,14 @@ async function readAll(store, keys) {
     }
 }
 
+function isTaskRecord(key, { id, fileName, state, folder, notes, chunks }) {
+    return key === TASK_PREFIX + id && Boolean(fileName && state && folder) && [notes, chunks].every(Array.isArray)
+}
+
 function parseRecord(key, text) {
     try {
         const record = JSON.parse(text)
-        const isTask = () =>
-            key === TASK_PREFIX + record.id && record.notes && record.fileName && record.state && record.folder
-        return record.constructor === Object && (!key.startsWith(TASK_PREFIX) || isTask()) ? record : null
+        return record.constructor === Object && (!key.startsWith(TASK_PREFIX) || isTaskRecord(key, record)) ? record : null
     } catch {
         return null
     }
@@ -40,7 +42,14 @@ export async function loadStore(store) {
     }
     entries.delete(FORMAT_KEY)
 
-    const loaded = { tasks: [], collections: {}, unreadKeys: [], lostCount: 0, isFirstRun: keys.length === 0 }
+    const loaded = {
+        tasks: [],
+        collections: {},
+        unreadKeys: [],
+        corruptTaskIds: [],
+        lostCount: 0,
+        isFirstRun: keys.length === 0,
+    }
     for (const [key, text] of entries) {
         const record = parseRecord(key, text)
         if (record && key.startsWith(TASK_PREFIX)) {
@@ -51,6 +60,8 @@ export async function loadStore(store) {
             loaded.lostCount++
             if (text === undefined || !(await setAside(store, key, text))) {
                 loaded.unreadKeys.push(key)
+            } else if (key.startsWith(TASK_PREFIX)) {
+                loaded.corruptTaskIds.push(key.slice(TASK_PREFIX.length))
             }
         }
     }

@@ -16,12 +16,17 @@ export const createLiveView = () => ({ pieces: null, segments: null, step: null,
  *   task(), update, commit    the task's record, and changes to it; `commit` resolves once they are saved
  *   signal, reconnects        stop, and start the connections afresh
  *   live                      from `createLiveView`
+ *   onWhole                   awaited once the file is complete, before any rename to its final name
  */
 export async function runTransfer(options) {
     const transfer = { ...options, client: createClient(options.device, options.context) }
     const finished = await findRenamed(transfer.device.files, transfer.task().output)
     if (finished) {
         return finished
+    }
+    if (transfer.task().output) {
+        // An earlier run may have failed to save this record, and a kill would then orphan the output file.
+        await transfer.commit({})
     }
     await recallOutput(transfer)
 
@@ -34,5 +39,6 @@ export async function runTransfer(options) {
         ownsParts: true,
         workFolder: versionFolder(transfer.task()),
         onProgress,
+        onWhole: transfer.onWhole,
     })
 }
