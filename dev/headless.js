@@ -52,7 +52,11 @@ async function addNewLinks({ download }, urls, options) {
     const listed = await download.findDuplicates(urls, draft)
     const unfinished = [...listed].filter(([, task]) => task.state !== 'completed')
     for (const [url, { id, threads, expectedHash }] of unfinished) {
-        download.setThreads(id, draft.threads ?? threads)
+        if (draft.threads !== undefined && draft.threads !== threads) {
+            // The core has already started the task, and a new thread count applies only on resume.
+            await download.pause([id])
+            download.setThreads(id, draft.threads)
+        }
         download.setExpectedHash(id, draft.expectedHash ?? expectedHash ?? '')
         if (draft.headers) {
             await download.renewLink(id, { ...draft, url })
