@@ -41,6 +41,8 @@ export function createPrivateBox(core, { isFirstRun }) {
                         .map(({ id }) => id),
                 )
                 await files.remove(BOX_FOLDER)
+                // Without a PIN anyone can set a new one, so no private task record may outlast it.
+                await core.save()
                 await forgetPin()
                 gate.lock()
             }
