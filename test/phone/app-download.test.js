@@ -13,6 +13,7 @@ import { enterText, launchAppForEachTest, pressButton, pressTab } from './launch
 const FILE_NAME = 'Movie [1080p].mkv'
 // Large enough for eight chunks, and not divisible by eight.
 const FILE_BYTES = randomBytes(3_000_001)
+const FIRST_RESPONSE_BYTE_COUNT = 500_000
 const OUTPUT_DIRECTORY = isAndroid ? path.join(DOWNLOAD_FOLDER, 'Tributary') : DOCUMENTS_FOLDER
 
 launchAppForEachTest()
@@ -28,7 +29,12 @@ function serveFile(response, request) {
         etag: '"v1"',
         ...(range && { 'content-range': `bytes ${startByte}-${endByte}/${FILE_BYTES.length}` }),
     })
-    response.end(FILE_BYTES.subarray(startByte, endByte + 1))
+    if (request.headers.range === 'bytes=0-') {
+        // On loopback this first response could deliver the whole file before a second connection opens.
+        response.write(FILE_BYTES.subarray(0, FIRST_RESPONSE_BYTE_COUNT))
+    } else {
+        response.end(FILE_BYTES.subarray(startByte, endByte + 1))
+    }
 }
 
 async function addDownload(url) {
