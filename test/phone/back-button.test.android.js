@@ -27,3 +27,10 @@ test.each(['Browser', 'Settings'])('the back button returns from the %s tab to D
     pressBackButton()
     expect(await findHeading('Downloads')).toBeVisible()
 })
+
+test('the back button closes the search bar', async () => {
+    await pressButton('Search')
+    await screen.findByLabelText('Close search')
+    pressBackButton()
+    expect(await findHeading('Downloads')).toBeVisible()
+})
