@@ -4,15 +4,17 @@ import { hasStrongValidator } from './reply.js'
 
 const FORGIVEN_BAD_REPLIES = 3
 
+/** The refs of the pieces that passed a check. It outlives an attempt, so that a flaky server cannot undo them. */
+export const createPassedChecks = () => ({ confirmedRefs: new Set(), spotCheckedRefs: new Set() })
+
 /**
  * Decides which stored bytes are fetched again and compared before the join. The tail of a doubted piece always is, and
  * every piece is doubted after an unclean stop. Bytes from more than one response are also spot-checked.
  */
-export function createChecks(transfer, { pieces, pieceHolding }) {
+export function createChecks(transfer, { pieces, pieceHolding }, { confirmedRefs, spotCheckedRefs }) {
     const { remote, needsCheck, rangeStart } = transfer.task()
     const isValidated = hasStrongValidator(remote)
-    const doubted = new Set(needsCheck ? pieces.filter((piece) => lengthOf(piece) > 1) : [])
-    const spotChecked = new Set()
+    const doubted = new Set(pieces.filter((piece) => needsCheck && lengthOf(piece) > 1 && !confirmedRefs.has(piece.ref)))
     let discardsLeft = doubted.size + FORGIVEN_BAD_REPLIES
     let needsSpotChecks = pieces.length > 1 || rangeStart > 0
     let areRangesProven = false
@@ -26,7 +28,7 @@ export function createChecks(transfer, { pieces, pieceHolding }) {
             return []
         }
         const candidates = isValidated ? [pieceHolding(rangeStart)] : pieces
-        return candidates.filter((piece) => piece && lengthOf(piece) > 1 && !spotChecked.has(piece))
+        return candidates.filter((piece) => piece && lengthOf(piece) > 1 && !spotCheckedRefs.has(piece.ref))
     }
 
     return {
@@ -38,12 +40,14 @@ export function createChecks(transfer, { pieces, pieceHolding }) {
 
         noteAnotherReply() {
             needsSpotChecks = true
-            spotChecked.clear()
         },
+
+        invalidateSpotChecks: () => spotCheckedRefs.clear(),
 
         doubt(piece) {
             if (lengthOf(piece) > 1) {
                 doubted.add(piece)
+                confirmedRefs.delete(piece.ref)
                 transfer.update({ needsCheck: true })
             }
         },
@@ -51,10 +55,12 @@ export function createChecks(transfer, { pieces, pieceHolding }) {
         noteRepeated(piece, overlap, { isSpotCheck }) {
             if (overlap?.bytes.length > 0) {
                 if (isSpotCheck) {
-                    spotChecked.add(piece)
+                    spotCheckedRefs.add(piece.ref)
+                }
+                if (doubted.delete(piece)) {
+                    confirmedRefs.add(piece.ref)
                 }
                 areRangesProven = true
-                doubted.delete(piece)
             }
             transfer.update({ isLinkOnTrial: false, needsCheck: doubted.size > 0 })
         },

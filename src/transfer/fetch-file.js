@@ -1,5 +1,6 @@
 import { Failure } from '../failure.js'
 import { countCovered, findGaps, lengthOf } from '../file/spans.js'
+import { createPassedChecks } from './checks.js'
 import { wantedSpan } from './chunk-plan.js'
 import { closeWindow } from './destination.js'
 import { isRemoteFault } from './faults.js'
@@ -25,7 +26,8 @@ export async function fetchFile(transfer) {
     const { device, live } = transfer
     const link = createLink(transfer.client, transfer.url)
     const habits = createHabits()
-    const progress = { forgottenBytes: 0, mostBytes: 0 }
+    const passedChecks = createPassedChecks()
+    const progress = { discarded: 0, maximum: 0 }
     let restarts = 0
 
     function onChanged() {
@@ -36,19 +38,21 @@ export async function fetchFile(transfer) {
         // A file that differs at every request can only come whole from a single one.
         Object.assign(habits, createHabits(), { usesRanges: ++restarts <= RESTARTS_WITH_RANGES })
         if (restarts <= RESTARTS_WITH_RANGES + 1) {
-            Object.assign(progress, { forgottenBytes: measureProgress() + 1, mostBytes: 0 })
+            Object.assign(progress, { discarded: measureProgress() + 1, maximum: 0 })
         }
     }
 
-    /** Bytes that a download without ranges fetches again and again count only once. */
+    /** The high-water mark of stored bytes plus passed checks, so that work which is repeated counts only once. */
     function measureProgress() {
-        progress.mostBytes = Math.max(progress.mostBytes, countCovered(wantedSpan(transfer.task()), live.pieces))
-        return progress.forgottenBytes + progress.mostBytes
+        const storedBytes = countCovered(wantedSpan(transfer.task()), live.pieces)
+        const checkCount = passedChecks.confirmedRefs.size + passedChecks.spotCheckedRefs.size
+        progress.maximum = Math.max(progress.maximum, storedBytes + checkCount)
+        return progress.discarded + progress.maximum
     }
 
     async function attempt() {
         try {
-            const work = createFileWork(transfer, { link, habits, onChanged })
+            const work = createFileWork(transfer, { link, habits, passedChecks, onChanged })
             await runConnections(transfer, { threads: transfer.threads, work }).finally(work.settle)
         } catch (error) {
             if (error.code !== 'bytes-differ') {

@@ -29,7 +29,7 @@ async function findResumePoint(files, task, pieces) {
 }
 
 /** One attempt at a file, as work for the scheduler: a first request, and then the ranges that its reply allows. */
-export function createFileWork(transfer, { link, habits, onChanged }) {
+export function createFileWork(transfer, { link, habits, passedChecks, onChanged }) {
     const { files, clock } = transfer.device
     let ranges = null
     let isOpening = false
@@ -85,7 +85,7 @@ export function createFileWork(transfer, { link, habits, onChanged }) {
             const { pieces, window } = await openWindow(transfer, isKept ? held : [])
             transfer.live.pieces = pieces
             const roundTripMs = (clock.elapsed() - flight.startedAt) / ROUND_TRIPS_TO_CONNECT
-            ranges = createRangeWork(transfer, { link, habits, pieces, window, roundTripMs })
+            ranges = createRangeWork(transfer, { link, habits, passedChecks, pieces, window, roundTripMs })
             await ranges.carryFirst(flight, isKept ? start : rangeStart, { ...answer, overlap: isKept ? overlap : null })
         } finally {
             answer.reply.close()

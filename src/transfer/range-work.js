@@ -19,7 +19,7 @@ const LARGEST_REQUEST_BYTES = 32 * MIB
  * The scheduler's jobs for the bytes in `window` of a file whose first reply is in: fetching what nobody has, helping
  * whoever is last, and checking held bytes against the server.
  */
-export function createRangeWork(transfer, { link, habits, pieces, window, roundTripMs }) {
+export function createRangeWork(transfer, { link, habits, passedChecks, pieces, window, roundTripMs }) {
     const { files } = transfer.device
     const task = transfer.task()
     const { remote } = task
@@ -28,7 +28,7 @@ export function createRangeWork(transfer, { link, habits, pieces, window, roundT
     const chunks = planChunks(window, threads)
     const ledger = createLedger({ chunks, pieces })
     const { claims } = ledger
-    const checks = createChecks(transfer, ledger)
+    const checks = createChecks(transfer, ledger, passedChecks)
     // In a picked folder the file would bear its final name for longer, and with no validator it may yet prove stale.
     const joinsEarly = isOwnRef(transfer.folder.ref) && hasStrongValidator(remote)
     const tails = joinsEarly ? planTails(chunks, roundTripMs) : null
@@ -83,6 +83,9 @@ export function createRangeWork(transfer, { link, habits, pieces, window, roundT
         const reservedBytes = flight.reserve(lengthOf(span) <= 1.5 * requestBytes() ? lengthOf(span) : requestBytes())
         const claim = { ...span, flight, piece, reservedEnd: span.start + (reservedBytes || Math.min(lengthOf(span), KIB)) }
         claims.add(claim)
+        if (lengthOf(span) > 0) {
+            checks.invalidateSpotChecks()
+        }
         if (piece) {
             piece.isBusy = true
         }

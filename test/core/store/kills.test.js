@@ -6,7 +6,8 @@ import { toPickedRef } from '../../../dev/device/volumes.js'
 import { KIB, MIB } from '../../../src/constant.js'
 import { BEHAVIOURS } from '../../server/behaviours.js'
 import { createContent, hashOf } from '../../server/content.js'
-import { PICKED_DIRECTORY, runUntilDownloaded } from '../../support/download-steps.js'
+import { replyWith } from '../../server/replies.js'
+import { pauseAfterBytes, PICKED_DIRECTORY, runUntilDownloaded } from '../../support/download-steps.js'
 import { openVirtualApp } from '../../support/virtual-app.js'
 
 const content = createContent(MIB + 100 * KIB)
@@ -89,6 +90,26 @@ for (const behaviour of ['is well behaved', 'gives no validator']) {
             fs.appendFileSync(app.pathOf('private', app.filesIn('private').at(-1)), Buffer.alloc(KIB))
 
         await app.clock.finish(app.killAndReopen(tearLastPiece))
+
+        await app.assertSaved(await app.finish(id), largerContent)
+    })
+}
+
+for (const behaviour of ['is well behaved', 'gives no validator']) {
+    test(`the checks after a kill finish although every third request fails, from a server that ${behaviour}`, async (t) => {
+        const largerContent = createContent(4 * MIB)
+        const serveContent = BEHAVIOURS[behaviour](largerContent)
+        let isFlaky = false
+        let requestCount = 0
+        const handle = (request) => (isFlaky && ++requestCount % 3 === 0 ? replyWith(500) : serveContent(request))
+        const app = await openVirtualApp(t, { handle, shape: { linkRate: MIB } })
+        const id = await app.add('file.bin', { threads: 16 })
+        await pauseAfterBytes(app, id, 2 * MIB)
+        app.download.setThreads(id, 1)
+        app.download.resume([id])
+        await runUntilDownloaded(app, id, 3.5 * MIB)
+
+        await app.clock.finish(app.killAndReopen(() => (isFlaky = true)))
 
         await app.assertSaved(await app.finish(id), largerContent)
     })
