@@ -9,7 +9,7 @@ import configPlugins from 'expo/config-plugins.js'
 const { Manifest } = configPlugins.AndroidConfig
 
 const PROJECT = path.join(import.meta.dirname, '..')
-const INPUTS = ['app.json', 'package.json', 'assets', 'plugin']
+const INPUTS = ['app.json', 'package.json', 'assets', 'modules', 'plugin']
 const ANDROID = 'android/app/src/main'
 const IOS = 'ios/Tributary'
 
@@ -87,6 +87,13 @@ test('Android rejects the URL prefix that Expo maps to local files', () => {
     const expoInterceptor = read('node_modules/expo/android/src/main/java/expo/modules/fetch/OkHttpFileUrlInterceptor.kt')
     const [, expectedPrefix] = /fakeHttpUrlPrefix = (".+")/.exec(expoInterceptor)
     assertHolds(client, `LOCAL_FILE_URL_PREFIX = ${expectedPrefix}`, '.addInterceptor(LocalFileUrlInterceptor)')
+})
+
+test('Android links the SD card module', () => {
+    assertHolds(
+        run('expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'),
+        'tributary.sdcard.SdCardModule',
+    )
 })
 
 test('Android has a larger store, and every form of the icon', () => {

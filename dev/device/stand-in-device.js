@@ -63,6 +63,7 @@ export function createStandInDevice(parts, switches = createSwitches()) {
         ...parts,
         clock,
         files,
+        sdCard: { getFreeBytes: async () => (switches.hasCard ? switches.cardFreeBytes : null) },
         crypto: { ...parts.crypto, hashFile: async (ref, algorithm) => parts.crypto.hashFile(await reach(ref), algorithm) },
         battery: createSensor(
             switches,

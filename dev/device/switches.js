@@ -9,6 +9,7 @@ export function createSwitches(overrides) {
         lifecycle: 'foreground',
         biometricResult: 'confirmed',
         hasCard: false,
+        cardFreeBytes: 32e9,
         hasFolderAccess: true,
         providerDelayMs: 3,
         largestCardFileBytes: 2 ** 32 - 1,

@@ -7,7 +7,7 @@ import { sumOf } from '../util/list.js'
 const SHORT_WAITS = ['network', 'wifi', 'battery']
 
 /** What the service's notification says, or null when there is no need for one. It holds no file's name. */
-export function describeService({ download }) {
+export function describeService({ download, storage }) {
     const running = download
         .list()
         .filter(isRunning)
@@ -23,6 +23,9 @@ export function describeService({ download }) {
                 : null,
             pauseLabel,
         }
+    }
+    if (storage.isWriting()) {
+        return { title: t('notification.writing'), body: t('notification.writingBody'), fraction: null, pauseLabel: null }
     }
     const waiting = download.list().filter(({ waitingFor }) => SHORT_WAITS.includes(waitingFor))
     const body = waiting.length > 0 && t(`waiting.${waiting[0].waitingFor}`)

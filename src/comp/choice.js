@@ -25,5 +25,6 @@ export function Choice({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
     choice: { alignItems: 'stretch', flexWrap: 'wrap' },
-    option: { flexGrow: 1, paddingHorizontal: space.tight },
+    // The maximum width keeps a lone option from looking like the screen's main button.
+    option: { flexGrow: 1, maxWidth: '50%', paddingHorizontal: space.tight },
 })

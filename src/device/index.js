@@ -12,6 +12,7 @@ import { createMailbox } from './mailbox.js'
 import { createNotifications } from './notifications.js'
 import { pickers } from './pickers.js'
 import { screen } from './screen.js'
+import { sdCard } from './sd-card.js'
 import { secrets } from './secrets.js'
 import { battery, lifecycle, network } from './sensors.js'
 import { sharing } from './sharing.js'
@@ -26,6 +27,7 @@ export function createDevice() {
         clock: systemClock,
         http,
         files,
+        sdCard,
         crypto: nativeCrypto,
         store,
         secrets,

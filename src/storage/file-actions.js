@@ -24,9 +24,12 @@ export function createFileActions(core, { saved }) {
         return sizeBytes
     }
 
-    /** Throws unless internal storage has `byteCount` bytes free. */
-    async function requireFreeSpace(byteCount) {
-        const neededBytes = byteCount - (await files.freeBytes())
+    /** Resolves to null for the volume 'sd' when no card is mounted. */
+    const getFreeBytes = (volume) => (volume === 'sd' ? device.sdCard.getFreeBytes() : files.freeBytes())
+
+    /** Throws if `volume` reports fewer than `byteCount` free bytes. A USB drive counts as 'sd' and reports nothing. */
+    async function requireFreeSpace(byteCount, volume = 'internal') {
+        const neededBytes = byteCount - ((await getFreeBytes(volume)) ?? Infinity)
         if (neededBytes > 0) {
             throw new Failure('no-room', { neededBytes })
         }
@@ -56,8 +59,8 @@ export function createFileActions(core, { saved }) {
     async function writeFile({ folder: directory, onOutput, onWritten, ...options }) {
         const sizeBytes = lengthOf(options.whole)
         await removePartialOutputs()
-        // No API reports a card's free space.
-        await (directory.volume === 'sd' ? requireCard(directory) : requireFreeSpace(sizeBytes))
+        await requireCard(directory)
+        await requireFreeSpace(sizeBytes, directory.volume)
         const id = createId(device.clock)
         const workFolder = `${WORK_FOLDER}/${id}`
         function saveOutput(output) {
@@ -93,7 +96,9 @@ export function createFileActions(core, { saved }) {
         measure,
         writeFile,
         copyFile,
+        getFreeBytes,
         requireFreeSpace,
+        isWriting: () => activeOutputIds.size > 0,
         removePartialOutputs,
         removeShareCopies,
 

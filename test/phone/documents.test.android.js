@@ -41,3 +41,9 @@ test('the size limit of a card is named as such', async () => {
     phone.state.writeError = 'java.io.IOException: write failed: EFBIG (File too large)'
     await assertFails(device.files.append(ref, toBytes('x')), 'file-too-large')
 })
+
+test.each([null, 32e9])('the SD card reports %s free bytes', async (expectedFreeBytes) => {
+    const { device, phone } = await createFixture()
+    phone.state.cardFreeBytes = expectedFreeBytes
+    expect(await device.sdCard.getFreeBytes()).toBe(expectedFreeBytes)
+})

@@ -177,3 +177,15 @@ test('more than 5,000 links are refused', async ({ app }) => {
 
     await app.expectText('That is more than 5,000 links.')
 })
+
+test('an inserted SD card is offered and receives the file', async ({ app }) => {
+    await app.openAddDownload(`${(await app.serveContent(CONTENT)).origin}/notes.zip`)
+    await expect(app.getByRole('radio', 'SD card')).toBeHidden()
+
+    await app.setSwitches({ hasCard: true })
+    await app.press('SD card', 'radio')
+    await app.pressInPicker('SD card/Tributary')
+    await app.press('Download')
+
+    await app.expectFile('notes.zip', CONTENT, 'sd/Tributary')
+})

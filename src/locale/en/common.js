@@ -98,6 +98,8 @@ export const notification = {
     running_other: 'Downloading {{count}} files',
     waiting_one: '1 download is on hold',
     waiting_other: '{{count}} downloads are on hold',
+    writing: 'Saving a file',
+    writingBody: 'Open Tributary to see how far it is.',
     finished: 'Download finished',
     failed: 'Download failed',
     mismatch: 'The hash does not match',

@@ -1,18 +1,16 @@
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSnapshot } from 'valtio'
-import { ChoiceField } from '../../comp/form-fields.js'
 import { Notice } from '../../comp/notice.js'
 import { SelectRow } from '../../comp/select-row.js'
 import { useDialogs } from '../../comp/use-dialogs.js'
 import { isOwnRef } from '../../file/ref.js'
 import { formatFolder } from '../../locale/format.js'
-import { formatBytes } from '../../locale/size.js'
 import { APP_FOLDER } from '../../storage/places.js'
 import { useCore } from './use-core.js'
 
-/** The places that can be reached now, latest first. */
-function usePlaces() {
+/** The picked directories that are reachable now, most recent first, then the app's own. */
+export function useReachableDirectories() {
     const { storage } = useCore()
     const { places } = useSnapshot(storage.saved)
     const { unreachableRefs } = useSnapshot(storage.state)
@@ -20,18 +18,11 @@ function usePlaces() {
     return [...places.filter(({ ref }) => !unreachableRefs.includes(ref)).map((place) => ({ ...place })), APP_FOLDER]
 }
 
-export function useFreeBytes() {
-    const { files } = useCore().device
-    const [freeBytes, setFreeBytes] = useState(null)
-    useEffect(() => void files.freeBytes().then(setFreeBytes, () => {}), [files])
-    return freeBytes
-}
-
 /** Gives the function that describes a choice of folder, for a row or a sheet. */
 export function useFolderChoice() {
     const { t } = useTranslation()
     const { storage } = useCore()
-    const places = usePlaces()
+    const places = useReachableDirectories()
     const describeOwn = () => (storage.canPickFolders ? t('storage.appFolderHidden') : t('storage.appFolderInFiles'))
     return ({ label = t('storage.folder'), value, onChange }) => ({
         icon: 'folder-outline',
@@ -56,27 +47,6 @@ export function useFolderChoice() {
 
 export function FolderRow(props) {
     return <SelectRow {...useFolderChoice()(props)} />
-}
-
-/** A card shows once a folder on it has been picked, and while it is in. */
-export function VolumeField({ value, freeBytes, onChange }) {
-    const { t } = useTranslation()
-    const { storage } = useCore()
-    const places = [storage.defaultFolder(), ...usePlaces()]
-    const placeOn = (volume) => places.find((place) => place.volume === volume)
-    return (
-        <ChoiceField
-            label={t('storage.saveTo')}
-            aside={
-                freeBytes !== null && value.volume === 'internal'
-                    ? t('storage.free', { size: formatBytes(freeBytes) })
-                    : null
-            }
-            options={['internal', 'sd'].filter(placeOn).map((volume) => ({ value: volume, title: t(`storage.${volume}`) }))}
-            value={value.volume}
-            onChange={(volume) => volume !== value.volume && onChange(placeOn(volume))}
-        />
-    )
 }
 
 /** Gives the function that settles a new download's folder. The first time, it offers one that file managers can see. */

@@ -29,12 +29,17 @@ test('a full disk suggests no portion', () => {
     assert.equal(getAdvice({ totalBytes: 1000, freeBytes: 0 }).portion, null)
 })
 
-test('a file under 4 GiB bound for a card gets no advice, whatever the internal space', () => {
-    assert.equal(getAdvice({ totalBytes: 4 * GIB - 1, folder: CARD_DIRECTORY }), null)
+test('a file under 4 GiB bound for a card with enough space gets no advice', () => {
+    assert.equal(getAdvice({ totalBytes: 4 * GIB - 1, folder: CARD_DIRECTORY, freeBytes: 32e9 }), null)
 })
 
 test('a file of 4 GiB bound for a card is offered a portion that FAT32 can hold', () => {
-    const { reason, portion } = getAdvice({ totalBytes: 4 * GIB, folder: CARD_DIRECTORY })
+    const { reason, portion } = getAdvice({ totalBytes: 4 * GIB, folder: CARD_DIRECTORY, freeBytes: 32e9 })
     assert.equal(reason, 'cardLimit')
     assert.deepEqual(portion, { unit: 'bytes', from: 0, to: 4e9 - 1 })
+})
+
+test('too little space on a card suggests a portion that fits', () => {
+    const { reason, fittingBytes } = getAdvice({ totalBytes: 4 * GIB, folder: CARD_DIRECTORY })
+    assert.deepEqual({ reason, fittingBytes }, { reason: 'space', fittingBytes: 800 })
 })

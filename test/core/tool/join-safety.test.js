@@ -69,6 +69,16 @@ for (const directory of [APP_FOLDER, PUBLIC_DIRECTORY]) {
             await assert.rejects(app.waitFor(join(directory)), { code: 'no-room', details: { neededBytes: 100 } })
         })
 
+        test('keeps the foreground service running', async (t) => {
+            const { app, join } = await openWithParts(t, { providerDelayMs: 2000 })
+
+            const joinPromise = join(directory)
+            await app.runUntil(() => app.switches.service)
+
+            assert.equal(app.switches.service.title, 'Saving a file')
+            await app.waitFor(joinPromise)
+        })
+
         test('does not overwrite a file of the same name', async (t) => {
             const { app, join } = await openWithParts(t)
             const existingFile = app.createFile(directory, 'file.zip', 'existing')

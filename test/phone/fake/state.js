@@ -24,6 +24,7 @@ export function resetState() {
         notificationPermission: 'undetermined',
         allowsExactAlarms: true,
         hasViewer: true,
+        cardFreeBytes: null,
         hasFolderAccess: true,
         writeError: null,
         losesNextDescriptor: false,

@@ -42,3 +42,5 @@ export const ExpoFontLoader = {
 }
 
 export const ExpoSplashScreen = { preventAutoHideAsync: jest.fn(async () => true), hide: jest.fn() }
+
+export const SdCard = { getFreeBytesAsync: async () => state.cardFreeBytes }

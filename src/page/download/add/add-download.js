@@ -10,7 +10,7 @@ import { THREADS } from '../../../constant.js'
 import { isLinkList } from '../../../input/link-list.js'
 import { endsInFileName, parseLink, tidyLink } from '../../../input/link.js'
 import { routes } from '../../../routes.js'
-import { useFolderOffer, useFreeBytes, VolumeField } from '../../shared/folders.js'
+import { useFolderOffer } from '../../shared/folders.js'
 import { PasteButton } from '../../shared/paste-button.js'
 import { qualityOptions } from '../../shared/qualities.js'
 import { timeField } from '../../shared/time-field.js'
@@ -22,6 +22,7 @@ import { LinkStatus } from './link-status.js'
 import { OptionRows } from './option-rows.js'
 import { SpaceWarning } from './space-warning.js'
 import { useProbe } from './use-probe.js'
+import { useFreeBytesByVolume, VolumeField } from './volume-field.js'
 
 // More than a keyboard's ".com" key or a word that it completes.
 const PASTED_LENGTH = 12
@@ -44,7 +45,7 @@ export function AddDownloadPage({ navigation, route }) {
     const dialogs = useDialogs()
     const go = useGo()
     const settleFolder = useFolderOffer()
-    const freeBytes = useFreeBytes()
+    const freeBytesByVolume = useFreeBytesByVolume()
     const form = useForm(() => {
         const draft = {
             ...BLANK,
@@ -145,7 +146,7 @@ export function AddDownloadPage({ navigation, route }) {
             options: qualityOptions(file.qualities),
             value: values.quality ?? file.qualities[0].id,
         },
-        { name: 'folder', control: VolumeField, freeBytes },
+        { name: 'folder', control: VolumeField, freeBytesByVolume },
         { name: 'threads', control: 'slider', label: t('task.threads'), min: THREADS.min, max: THREADS.max },
         {
             name: 'isScheduled',
@@ -167,7 +168,7 @@ export function AddDownloadPage({ navigation, route }) {
             <FormError form={form} />
             <FormFields form={form} fields={linkFields} />
             {isList ? <Notice tone="dim" title={t('add.isList')} actions={[addAsList]} /> : null}
-            <SpaceWarning form={form} file={file} freeBytes={freeBytes} />
+            <SpaceWarning form={form} file={file} freeBytes={freeBytesByVolume[values.folder.volume]} />
             <FormFields form={form} fields={fields} />
             <OptionRows form={form} file={file} />
         </Screen>
