@@ -73,6 +73,28 @@ export default [
         },
     },
     {
+        files: ['src/{page,comp}/**'],
+        rules: {
+            'no-restricted-imports': [
+                'error',
+                {
+                    paths: [
+                        {
+                            name: 'react',
+                            importNames: ['useEffectEvent'],
+                            message: 'It is stale inside memo(): use useStableCallback.',
+                        },
+                        {
+                            name: 'react',
+                            importNames: ['startTransition', 'useTransition', 'useDeferredValue'],
+                            message: 'FlashList crashes when a render is interrupted.',
+                        },
+                    ],
+                },
+            ],
+        },
+    },
+    {
         files: [...CORE.map((folder) => `src/${folder}/**`), 'src/core.js'],
         rules: {
             'no-restricted-imports': [

@@ -63,14 +63,15 @@ export function App({ starting, onReady }) {
 
     return (
         <GestureHandlerRootView style={styles.page}>
-            <SafeAreaProvider>
-                <StatusBar style="light" />
-                <KeyboardAvoidingView behavior="padding" style={styles.page}>
+            <StatusBar style="light" />
+            {/* Outside the provider, so that the bottom inset is 0 while the keyboard is open. */}
+            <KeyboardAvoidingView behavior="padding" style={styles.page}>
+                <SafeAreaProvider>
                     <SafeAreaView style={styles.column}>
                         <I18nextProvider i18n={i18n}>{isReady ? <Screens {...started} /> : null}</I18nextProvider>
                     </SafeAreaView>
-                </KeyboardAvoidingView>
-            </SafeAreaProvider>
+                </SafeAreaProvider>
+            </KeyboardAvoidingView>
         </GestureHandlerRootView>
     )
 }

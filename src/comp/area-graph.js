@@ -10,7 +10,7 @@ export function AreaGraph({ values, label }) {
     const line = values.map((value, index) => `${index},${(HEIGHT - 1) * (1 - value / top)}`).join(' ')
     const lastStep = Math.max(0, values.length - 1)
     return (
-        <View role="img" aria-label={label}>
+        <View accessible role="img" aria-label={label}>
             <Svg
                 width="100%"
                 height={HEIGHT}

@@ -15,7 +15,7 @@ const idOf = (item) => item.id ?? item
 
 /**
  * A list of any length, with its empty state and, given `add` as `{ title, onPress }`, a floating button. It goes back to
- * its top when `view` changes. FlashList mutates its state while rendering, so never change `items` in a React transition.
+ * its top when `view` changes.
  */
 export function List({ items, renderItem, keyOf = idOf, empty, add, view, isOnPanel = true, ...props }) {
     const listRef = useRef(null)

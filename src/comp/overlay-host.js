@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native'
 import { color, space } from '../theme.js'
 import { Button } from './button.js'
 import { layout, Row } from './layout.js'
@@ -16,8 +16,13 @@ function Toast({ toast: { text, action, ms = TOAST_MS }, onEnd }) {
         const timer = setTimeout(onEnd, ms)
         return () => clearTimeout(timer)
     }, [ms, onEnd])
+
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(text)
+    }, [text])
+
     return (
-        <Row role="status" aria-live="polite" style={styles.toast}>
+        <Row role="status" style={styles.toast}>
             <Text style={[layout.fill, styles.toastText]}>{text}</Text>
             {action ? <Button kind="quiet" title={action.title} onPress={() => onEnd(action.onPress())} /> : null}
         </Row>

@@ -9,7 +9,7 @@ import { Touchable } from './touchable.js'
 export function PinDots({ count }) {
     const { t } = useTranslation()
     return (
-        <Row role="img" aria-label={t('box.digits', { count })} gap={space.inset} style={styles.dots}>
+        <Row accessible role="img" aria-label={t('box.digits', { count })} gap={space.inset} style={styles.dots}>
             {Array.from({ length: count }, (_, index) => (
                 <Icon key={index} name="circle" size={20} tone="accent" />
             ))}

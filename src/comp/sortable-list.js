@@ -45,6 +45,7 @@ export function SortableList({ items, onReorder, header, footer, isFixed = false
             {isFixed ? null : (
                 <Sortable.Handle>
                     <View
+                        accessible
                         role="img"
                         aria-label={t('common.drag', { name: item.title })}
                         style={[layout.centered, styles.handle]}

@@ -10,6 +10,7 @@ export function Tabs({ tabs, value, onChange }) {
         <ScrollView
             horizontal
             role="tablist"
+            keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
             style={styles.strip}
             contentContainerStyle={styles.tabs}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native'
 import { memo, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 import { useSnapshot } from 'valtio'
 import { BottomBar } from '../comp/bottom-bar.js'
 import { layout } from '../comp/layout.js'
@@ -47,12 +47,18 @@ export function HomePage({ navigation, route }) {
     const { place = 'downloads', shownTaskId } = route.params ?? {}
     const isFocused = useIsFocused()
     const [visited, setVisited] = useState([place])
-    const show = (value) => navigation.setParams({ place: value })
+
+    function showTab(tabName) {
+        // The hidden tab stays mounted, so its input would keep the keyboard open.
+        Keyboard.dismiss()
+        navigation.setParams({ place: tabName })
+    }
+
     if (!visited.includes(place)) {
         setVisited([...visited, place])
     }
     useVisits()
-    useBackButton(isFocused && place !== 'downloads' && place !== 'browser' && (() => show('downloads')))
+    useBackButton(isFocused && place !== 'downloads' && place !== 'browser' && (() => showTab('downloads')))
 
     return (
         <View style={layout.fill}>
@@ -66,7 +72,7 @@ export function HomePage({ navigation, route }) {
             <BottomBar
                 items={PLACES.map((item) => ({ ...item, title: t(`${item.value}.title`) }))}
                 value={place}
-                onChange={show}
+                onChange={showTab}
             />
         </View>
     )

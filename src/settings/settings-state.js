@@ -8,6 +8,7 @@ export const createSettingsState = (saved) =>
         batteryThreshold: BATTERY_THRESHOLD.initial,
         wifiOnly: false,
         showsTotalSpeed: true,
+        sortOrder: 'newest',
         speedLimit: null,
         searchAddress: null,
         analyticsOptIn: false,

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { IconButton } from '../../comp/button.js'
@@ -11,7 +12,12 @@ function EncryptionIcon({ url }) {
     const { t } = useTranslation()
     const isEncrypted = url.startsWith('https:')
     return (
-        <View role="img" aria-label={isEncrypted ? t('browser.secure') : t('browser.insecure')} style={styles.icon}>
+        <View
+            accessible
+            role="img"
+            aria-label={isEncrypted ? t('browser.secure') : t('browser.insecure')}
+            style={styles.icon}
+        >
             <Icon name={isEncrypted ? 'lock' : 'lock-open-variant-outline'} size={14} tone="dim" />
         </View>
     )
@@ -21,6 +27,16 @@ function EncryptionIcon({ url }) {
 export function AddressBar({ url, isLoading, typedText, controls, onChangeText }) {
     const { t } = useTranslation()
     const isEditing = typedText !== null
+
+    const isShowingUrl = isEditing && typedText === url
+    const inputRef = useRef(null)
+
+    // On a phone, selectTextOnFocus runs before the host name is replaced with `url`. The web input has no setSelection.
+    useEffect(() => {
+        if (isShowingUrl) {
+            inputRef.current.setSelection?.(0, url.length)
+        }
+    }, [isShowingUrl, url])
 
     function renderButton() {
         if (isEditing) {
@@ -36,6 +52,7 @@ export function AddressBar({ url, isLoading, typedText, controls, onChangeText }
 
     return (
         <Input
+            ref={inputRef}
             label={t('browser.address')}
             placeholder={t('browser.placeholder')}
             inputMode="url"

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useSnapshot } from 'valtio'
 import { List } from '../../../comp/list.js'
 import { SearchBar } from '../../../comp/search-bar.js'
 import { Tabs } from '../../../comp/tabs.js'
@@ -64,14 +65,15 @@ export function DownloadsPage({ isShown, shownTaskId }) {
     const showMenu = useTaskMenu()
     const [tab, setTab] = useOpenTab(shownTaskId)
     const [query, setQuery] = useState(null)
-    const [sort, setSort] = useState('newest')
+    const { settings } = useCore()
+    const { sortOrder } = useSnapshot(settings.saved)
     const [selection, setSelection] = useState(null)
 
     const tasks = useTasks()
     const labelled = useLabelFilter(tasks)
     const found = useMemo(() => searchTasks(labelled, query ?? ''), [labelled, query])
     const byTab = useMemo(() => splitIntoTabs(found), [found])
-    const shown = useMemo(() => SORTS[sort](byTab[tab]), [byTab, tab, sort])
+    const shown = useMemo(() => SORTS[sortOrder](byTab[tab]), [byTab, tab, sortOrder])
     const empty = useEmptyState({ hasTasks: tasks.length > 0, isFiltered: found !== tasks, byTab, tab, setTab })
 
     const endSelection = () => setSelection(null)
@@ -110,8 +112,8 @@ export function DownloadsPage({ isShown, shownTaskId }) {
             {selection || query !== null ? null : (
                 <ListHeader
                     tasks={found}
-                    sort={sort}
-                    onSort={setSort}
+                    sort={sortOrder}
+                    onSort={(order) => settings.set('sortOrder', order)}
                     onSearch={() => setQuery('')}
                     onSelect={shown.length > 0 && (() => select([]))}
                 />
@@ -121,7 +123,7 @@ export function DownloadsPage({ isShown, shownTaskId }) {
             <Tabs tabs={tabs} value={tab} onChange={setTab} />
             <List
                 items={shown}
-                view={`${tab} ${sort} ${query}`}
+                view={`${tab} ${sortOrder} ${query}`}
                 extraData={selection}
                 renderItem={({ id }) => (
                     <TaskRow id={id} isSelected={selection?.has(id)} onPress={onPress} onLongPress={onLongPress} />
