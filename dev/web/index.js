@@ -7,6 +7,7 @@ import { createStandInDevice } from '../device/stand-in-device.js'
 import { createSwitches } from '../device/switches.js'
 import { REPLACED_BY_ANOTHER_TAB } from '../wire.js'
 import './desk.css'
+import { ExternalApp } from './external-app.js'
 import { connectToHost } from './host-link.js'
 import { Panel } from './panel.js'
 import { createPickers, SystemPicker } from './pickers.js'
@@ -40,6 +41,7 @@ function Desk() {
             <main className="phone">
                 <App starting={starting} />
                 <SystemPicker />
+                <ExternalApp switches={phone.switches} />
             </main>
             <Panel host={host} phone={phone} />
         </>

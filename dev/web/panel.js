@@ -63,12 +63,14 @@ function Switches({ switches }) {
 }
 
 function Shade({ switches, tapNotification }) {
-    const { service, alarm, notifications, handedOver, isScreenSecret } = useSnapshot(switches)
+    const { service, alarm, notifications, isScreenSecret } = useSnapshot(switches)
     return (
         <>
             {service && (
                 <Line title={`${service.title} · ${service.body}`}>
-                    <button onClick={() => tapNotification({ action: 'pause-all' })}>{service.pauseLabel}</button>
+                    {service.pauseLabel && (
+                        <button onClick={() => tapNotification({ action: 'pause-all' })}>{service.pauseLabel}</button>
+                    )}
                 </Line>
             )}
             {notifications.map(({ id, title, body, taskId, at }) => (
@@ -78,11 +80,7 @@ function Shade({ switches, tapNotification }) {
             ))}
             {!service && notifications.length === 0 && <p>No notifications.</p>}
             {alarm && <p>An alarm is set for {timeOf(alarm.at)}.</p>}
-            {handedOver && (
-                <p>
-                    Asked another app to {handedOver.action} {handedOver.target}.
-                </p>
-            )}
+
             {isScreenSecret && <p>The screen is hidden from the app switcher.</p>}
         </>
     )

@@ -1,7 +1,10 @@
 import { useState } from 'react'
 import { proxy, ref, useSnapshot } from 'valtio'
+import { numberedName } from '../../src/file/names.js'
 import { toggleItem } from '../../src/util/list.js'
 import { PUBLIC_FOLDERS, toPickedRef } from '../device/volumes.js'
+
+const IMPORT_DIRECTORY = 'primary/Documents'
 
 const picker = proxy({ question: null })
 
@@ -17,6 +20,21 @@ export function createPickers(disk, switches) {
         return picked
     }
 
+    const toPickedFile = async (file) => ({ ...file, ref: toPickedRef(file.ref), size: await disk.size(file.ref) })
+
+    /** Copies a browser File into IMPORT_DIRECTORY, under an unused name. */
+    async function importFile(browserFile) {
+        let copyNumber = 0
+        while (await disk.exists(`${IMPORT_DIRECTORY}/${numberedName(browserFile.name, copyNumber)}`)) {
+            copyNumber++
+        }
+        const file = await disk.create(IMPORT_DIRECTORY, numberedName(browserFile.name, copyNumber))
+        for await (const bytes of browserFile.stream()) {
+            await disk.append(file.ref, bytes)
+        }
+        return toPickedFile(file)
+    }
+
     return {
         async folder() {
             const options = folders().map(({ diskRef, name, volume }) => ({
@@ -29,22 +47,28 @@ export function createPickers(disk, switches) {
         },
         async files({ multiple }) {
             const files = (await Promise.all(folders().map(({ diskRef }) => disk.list(diskRef)))).flat()
-            const toOption = async (file) => ({
-                title: file.name,
-                value: { ...file, ref: toPickedRef(file.ref), size: await disk.size(file.ref) },
-            })
-            return ask({ title: 'Pick files', multiple, options: await Promise.all(files.map(toOption)) })
+            const toOption = async (file) => ({ title: file.name, value: await toPickedFile(file) })
+            return ask({ title: 'Pick files', multiple, importFile, options: await Promise.all(files.map(toOption)) })
         },
     }
 }
 
-function Question({ title, options, multiple, resolve }) {
+function Question({ title, options, multiple, importFile, resolve }) {
     const [picked, setPicked] = useState([])
     const press = (value) => (multiple ? setPicked(toggleItem(picked, value)) : resolve([value]))
     return (
         <div role="dialog" aria-label="System picker" className="dev picker">
             <h2>{title}</h2>
-            {options.length === 0 && <p>No files. Put some in primary/Documents, in the data folder.</p>}
+            {importFile && (
+                <label>
+                    Copy from this computer into Documents:{' '}
+                    <input
+                        type="file"
+                        multiple
+                        onChange={({ target }) => resolve(Promise.all([...target.files].map(importFile)))}
+                    />
+                </label>
+            )}
             {options.map((option) => (
                 <button
                     key={option.value.ref}
