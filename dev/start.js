@@ -31,8 +31,13 @@ const host = await startHost({ dataFolder: values.data, appPort, firstSamplePort
     process.exit(1)
 })
 
-// CI=1 would turn fast refresh off.
-const env = { EXPO_PUBLIC_HOST_PORT: String(host.port), CI: undefined }
+const env = {
+    EXPO_PUBLIC_HOST_PORT: String(host.port),
+    // Metro cannot serve a lazy bundle for an import() outside its project root, which is dev/.
+    EXPO_NO_METRO_LAZY: '1',
+    // CI=1 disables fast refresh.
+    CI: undefined,
+}
 const expo = spawnExpo(['start', '--web', '--localhost', '--port', String(appPort)], {
     env,
     stdio: ['ignore', 'inherit', 'inherit'],
