@@ -80,5 +80,5 @@ export function createConnectionBudget(clock) {
         return member
     }
 
-    return { join }
+    return { join, countConnections: () => everything.seats.size }
 }

@@ -2,19 +2,31 @@ import { joinParts } from '../file/joiner.js'
 import { lengthOf } from '../file/spans.js'
 
 const ASSUMED_JOIN_BYTES_PER_MS = 600_000
-const SHORTEST_ROUND_TRIP_MS = 10
-const TAIL_SHARE = 1 / 4
+const MIN_ROUND_TRIP_MS = 10
+const STEPS_PER_CHUNK = 8
+const TRAILING_CHUNK_FRACTION = 1 / 4
 
 /**
- * Chunks that all finish together leave the whole join for the end. So the last quarter of each waits, and these tails are
- * then fetched in file order, in rounds, while the finished front is joined. A round costs one round trip and only the
- * last round's share of the join is left over, which makes the square root of their ratio the best number of rounds.
+ * Chunks that finish together leave the whole join until the download has ended. To avoid that, each chunk's tail is
+ * deferred, and tails are fetched in file order, `stepBytes` a request. The trailing chunks have long tails, so their
+ * connections become idle first and complete the leading chunks. Those are joined while every connection fetches one
+ * step of the long tails. Returns `{ spans, stepBytes }`, or null if the extra requests would cost more than they save.
  */
 export function planTails(chunks, roundTripMs) {
-    const joinMs = (chunks.length * lengthOf(chunks[0])) / ASSUMED_JOIN_BYTES_PER_MS
-    const rounds = Math.min(chunks.length, Math.round(Math.sqrt(joinMs / Math.max(SHORTEST_ROUND_TRIP_MS, roundTripMs))))
-    const stepBytes = Math.ceil((lengthOf(chunks[0]) * TAIL_SHARE) / rounds)
-    return rounds >= 2 ? { stepBytes, tailBytes: stepBytes * rounds } : null
+    const chunkBytes = lengthOf(chunks[0])
+    const trailingCount = Math.ceil(chunks.length * TRAILING_CHUNK_FRACTION)
+    const leadingCount = chunks.length - trailingCount
+    const savedMs = leadingCount === 0 ? 0 : (leadingCount * chunkBytes) / ASSUMED_JOIN_BYTES_PER_MS
+    if (savedMs <= Math.max(MIN_ROUND_TRIP_MS, roundTripMs)) {
+        return null
+    }
+    const stepBytes = Math.floor(chunkBytes / STEPS_PER_CHUNK)
+    const trailingTailBytes = stepBytes * Math.floor(chunks.length / trailingCount)
+    const spans = chunks.map(({ end }, index) => ({
+        start: end - (index < leadingCount ? stepBytes : trailingTailBytes),
+        end,
+    }))
+    return { spans, stepBytes }
 }
 
 /** Folds finished pieces into the first while the rest download, whenever `isAllowed()`. */

@@ -52,11 +52,8 @@ export function createLedger({ chunks, pieces }) {
     }
 
     /** As `findUnclaimed`, but the chunks' tails come last, a step at a time. */
-    function findWithTailsLast(span, { tailBytes, stepBytes }) {
-        const body = findUnclaimed(
-            span,
-            chunks.map(({ end }) => ({ start: end - tailBytes, end })),
-        )
+    function findWithTailsLast(span, { spans: tailSpans, stepBytes }) {
+        const body = findUnclaimed(span, tailSpans)
         const tail = body ? null : findUnclaimed(span)
         return body ?? (tail && { start: tail.start, end: Math.min(tail.end, tail.start + stepBytes) })
     }

@@ -11,9 +11,9 @@ import { askForRange } from './range-request.js'
 import { receive } from './receiver.js'
 import { hasStrongValidator } from './reply.js'
 
-// A reply that JavaScript cannot keep up with piles up in the phone's memory, so a task asks for only this much at once.
-const OUTSTANDING_BYTES = 128 * MIB
-const LARGEST_REQUEST_BYTES = 32 * MIB
+// The phone's HTTP client has no backpressure and buffers unread bytes, so this bounds the requests of all tasks together.
+const MAX_OUTSTANDING_BYTES = 256 * MIB
+const MAX_REQUEST_BYTES = 32 * MIB
 
 /**
  * The scheduler's jobs for the bytes in `window` of a file whose first reply is in: fetching what nobody has, helping
@@ -41,10 +41,10 @@ export function createRangeWork(transfer, { link, habits, passedChecks, pieces, 
     // Several pieces from this link show that it is not single-use, so the first response need not read past stored bytes.
     let isLinkReusable = pieces.length > 1 && !task.isLinkOnTrial
     let hasEnded = false
-    let laneCount = threads
+    let appConnectionCount = threads
 
-    const requestBytes = () =>
-        Math.min(habits.largestRequestBytes, LARGEST_REQUEST_BYTES, Math.floor(OUTSTANDING_BYTES / laneCount))
+    const getMaxRequestBytes = () =>
+        Math.min(habits.largestRequestBytes, MAX_REQUEST_BYTES, Math.floor(MAX_OUTSTANDING_BYTES / appConnectionCount))
     const isReplaceable = () => remote.acceptsRanges && (isLinkReusable || threads === 1)
 
     /** The first request is for the whole file, and goes on past its claim until another request is known to work. */
@@ -54,11 +54,11 @@ export function createRangeWork(transfer, { link, habits, passedChecks, pieces, 
             return false
         }
         if (position >= claim.reservedEnd) {
-            const grantedBytes = isLinkReusable ? 0 : claim.flight.reserve(requestBytes())
+            const grantedBytes = isLinkReusable ? 0 : claim.flight.reserve(getMaxRequestBytes())
             if (grantedBytes === 0 && isReplaceable()) {
                 return false
             }
-            claim.reservedEnd = position + (grantedBytes || requestBytes())
+            claim.reservedEnd = position + (grantedBytes || KIB)
         }
         if (position < claim.end) {
             return true
@@ -80,7 +80,7 @@ export function createRangeWork(transfer, { link, habits, passedChecks, pieces, 
     /** Claims `span` for the flight, and stores the reply that `ask(claim)` gets for it. */
     async function carry(flight, span, ask) {
         const { piece = ledger.pieceEndingAt(span.start) } = span
-        const reservedBytes = flight.reserve(lengthOf(span) <= 1.5 * requestBytes() ? lengthOf(span) : requestBytes())
+        const reservedBytes = flight.reserve(Math.min(lengthOf(span), getMaxRequestBytes()))
         const claim = { ...span, flight, piece, reservedEnd: span.start + (reservedBytes || Math.min(lengthOf(span), KIB)) }
         claims.add(claim)
         if (lengthOf(span) > 0) {
@@ -181,9 +181,9 @@ export function createRangeWork(transfer, { link, habits, passedChecks, pieces, 
             if (!remote.acceptsRanges || (!isTrusted && claims.size > 0)) {
                 return null
             }
-            laneCount = claims.size + outlook.idleCount
+            appConnectionCount = outlook.appOpenCount + outlook.idleCount
             // A few connections go through the chunks in file order as it is.
-            const gap = ledger.findNext(window, laneCount > chunks.length / 2 ? tails : null)
+            const gap = ledger.findNext(window, outlook.connectionLimit > chunks.length / 2 ? tails : null)
             if (!gap) {
                 earlyJoin.advance()
             }

@@ -12,7 +12,7 @@ const IRREPLACEABLE_SILENCE_MS = 60 * SECOND_MS
 const ODD_REPLIES_IN_A_ROW = 24
 
 /**
- * Keeps up to `threads` connections busy until `work.isDone()`. `work.next({ idleCount, pace })` offers a job,
+ * Keeps up to `threads` connections busy until `work.isDone()`. `work.next(outlook)` offers a job,
  * `{ host, run(flight) }`, or null, and changes nothing until the job is run. A failure while other connections are open
  * means fewer connections. The failure of the last one rejects.
  */
@@ -39,8 +39,10 @@ export function runConnections({ device: { clock }, budget, account, signal, liv
     function fill() {
         member.stopWaiting()
         while (!failure) {
-            const idleCount = Math.min(threads, cap.limit(), member.mostSeats()) - flights.size
-            const job = idleCount > 0 && work.next({ idleCount, pace })
+            const connectionLimit = Math.min(threads, cap.limit(), member.mostSeats())
+            const idleCount = connectionLimit - flights.size
+            const job =
+                idleCount > 0 && work.next({ connectionLimit, idleCount, appOpenCount: budget.countConnections(), pace })
             if (!job && flights.size === 0 && !work.isDone()) {
                 // A response without ranges ended early and no job can continue it, so only a new attempt makes progress.
                 fail(new Failure('connection-lost'))

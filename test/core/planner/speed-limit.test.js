@@ -96,3 +96,22 @@ test('a limited download saves the exact file', async (t) => {
 
     await app.assertSaved(task, content)
 })
+
+// A task's first request is unbounded until a second one succeeds. `warmUpSeconds` covers the delay that repays its bytes.
+for (const { kilobytesPerSecond, taskCount, threads, warmUpSeconds } of [
+    { kilobytesPerSecond: 10, taskCount: 1, threads: 8, warmUpSeconds: 45 },
+    { kilobytesPerSecond: 100, taskCount: 1, threads: 16, warmUpSeconds: 0 },
+    { kilobytesPerSecond: 100, taskCount: 5, threads: 8, warmUpSeconds: 20 },
+    { kilobytesPerSecond: 500, taskCount: 1, threads: 1, warmUpSeconds: 0 },
+    { kilobytesPerSecond: 500, taskCount: 5, threads: 16, warmUpSeconds: 0 },
+    { kilobytesPerSecond: 2000, taskCount: 3, threads: 8, warmUpSeconds: 0 },
+    { kilobytesPerSecond: 8000, taskCount: 2, threads: 16, warmUpSeconds: 1 },
+]) {
+    test(`${kilobytesPerSecond} kB/s holds within 5% for ${taskCount} new task(s) at ${threads} thread(s)`, async (t) => {
+        const app = await openLimitedApp(t, kilobytesPerSecond)
+        await app.addTasks(Array(taskCount).fill('large'), { threads })
+        await app.advanceSeconds(warmUpSeconds)
+
+        await assertLimitHolds(t, app)
+    })
+}
