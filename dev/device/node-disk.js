@@ -92,9 +92,9 @@ export function createNodeDisk(pathOf) {
             withOpenFile(pathOf(ref), fs.constants.O_WRONLY | fs.constants.O_APPEND, (descriptor) =>
                 fs.writeFileSync(descriptor, bytes),
             ),
-        read: (ref, offset, length) =>
+        read: (ref, offset, length, buffer) =>
             withOpenFile(pathOf(ref), 'r', (descriptor) => {
-                const bytes = new Uint8Array(Buffer.allocUnsafeSlow(length).buffer)
+                const bytes = buffer ?? new Uint8Array(Buffer.allocUnsafeSlow(length).buffer)
                 return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset))
             }),
         writeAt: (ref, offset, bytes) =>

@@ -72,7 +72,7 @@ export function createVolumes({ disk, switches, clock }) {
             await spendSpace(ref, bytes.length)
             await disk.append(diskRef, bytes)
         },
-        read: async (ref, offset, length) => disk.read(await reach(ref), offset, length),
+        read: async (ref, offset, length, buffer) => disk.read(await reach(ref), offset, length, buffer),
         writeAt: async (ref, offset, bytes) => disk.writeAt(ownOnly(ref), offset, bytes),
         rename: async (ref, folder, name) => disk.rename(ownOnly(ref), ownOnly(folder), name),
         async remove(ref) {

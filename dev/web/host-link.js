@@ -5,7 +5,7 @@ import { createBody } from '../device/body.js'
 import { decodeMessage, encodeMessage } from '../wire.js'
 
 const REMOTE_CALLS = {
-    files: ['exists', 'size', 'list', 'create', 'append', 'read', 'writeAt', 'rename', 'remove', 'freeBytes'],
+    files: ['exists', 'size', 'list', 'create', 'append', 'writeAt', 'rename', 'remove', 'freeBytes'],
     crypto: ['hashFile', 'hashText', 'randomHex', 'decryptAes128'],
     store: ['keys', 'getMany', 'setMany', 'removeMany'],
     secrets: ['get', 'set', 'remove'],
@@ -57,6 +57,9 @@ export async function connectToHost(port, onClosed) {
         return { ...(await answering), read: body.read }
     }
 
+    // Omits the optional `buffer` argument, which would otherwise be sent to the host.
+    const readFile = (ref, offset, length) => call('files.read', ref, offset, length)
+
     await new Promise((resolve) => (socket.onopen = resolve))
     const toPart = ([part, names]) => [
         part,
@@ -65,7 +68,7 @@ export async function connectToHost(port, onClosed) {
     const { host, ...parts } = Object.fromEntries(Object.entries(REMOTE_CALLS).map(toPart))
     return {
         ...(await host.describe()),
-        parts: { ...parts, http: { request } },
+        parts: { ...parts, http: { request }, files: { ...parts.files, read: readFile } },
         setScript: host.setScript,
         onFile: fileReplies.subscribe,
     }

@@ -42,9 +42,10 @@ export async function joinParts({ device, parts, whole, output, signal, onProgre
     for (const part of parts.filter(({ ref }) => ref !== output).sort(byStart)) {
         const blockBytes = isOwnRef(output) && isOwnRef(part.ref) ? OWN_BLOCK_BYTES : PICKED_BLOCK_BYTES
         const end = Math.min(part.end, whole.end)
+        const readBuffer = new Uint8Array(Math.min(blockBytes, lengthOf(part)))
         while (position < end) {
             await breathe()
-            const block = await files.read(part.ref, position - part.start, Math.min(blockBytes, end - position))
+            const block = await files.read(part.ref, position - part.start, Math.min(blockBytes, end - position), readBuffer)
             if (block.length === 0) {
                 throw new Failure('join-gap')
             }
