@@ -2,6 +2,8 @@
 
 export const REPLACED_BY_ANOTHER_TAB = 4000
 
+const textDecoder = new TextDecoder()
+
 export function encodeMessage(message) {
     const arrays = []
     const json = JSON.stringify(message, (_, value) =>
@@ -20,7 +22,7 @@ export function encodeMessage(message) {
 
 export function decodeMessage(frame) {
     let offset = 4 + new DataView(frame.buffer, frame.byteOffset).getUint32(0)
-    const json = new TextDecoder().decode(frame.subarray(4, offset))
+    const json = textDecoder.decode(frame.subarray(4, offset))
     return JSON.parse(json, (_, value) =>
         typeof value?.$bytes === 'number' ? frame.subarray(offset, (offset += value.$bytes)) : value,
     )

@@ -1,5 +1,6 @@
 import { toProblem } from '../../src/failure.js'
 import { decodeMessage, encodeMessage } from '../wire.js'
+import { createBatchWriter } from './batch-writer.js'
 
 /** Answers one page's calls to `parts`, and gives the function that sends it a message. */
 export function serveDevice(socket, { http, ...parts }) {
@@ -11,7 +12,9 @@ export function serveDevice(socket, { http, ...parts }) {
         const forget = () => requests.delete(requestId)
         try {
             const { read, ...head } = await http.request({ ...options, signal: requests.get(requestId).signal })
-            read((bytes) => send({ requestId, bytes: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length) }))
+            const bodyWriter = createBatchWriter((bytes) => send({ requestId, bytes }))
+            read(bodyWriter.write)
+                .finally(bodyWriter.flush)
                 .then(() => null, toProblem)
                 .then((problem) => send({ requestId, hasEnded: true, problem }))
                 .finally(forget)

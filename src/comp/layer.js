@@ -1,4 +1,14 @@
+import { useIsFocused } from '@react-navigation/native'
+import { createContext, use } from 'react'
 import { StyleSheet, View } from 'react-native'
+
+const IsLayerShownContext = createContext(true)
+
+/** Whether the nearest Layer is shown and its screen has focus. */
+export function useIsLayerVisible() {
+    const isScreenFocused = useIsFocused()
+    return use(IsLayerShownContext) && isScreenFocused
+}
 
 /** One of several views in the same spot. A hidden one is moved aside, as `display: none` would destroy a web view in it. */
 export function Layer({ isShown, children }) {
@@ -9,7 +19,7 @@ export function Layer({ isShown, children }) {
             collapsable={false}
             style={[StyleSheet.absoluteFill, !isShown && styles.aside]}
         >
-            {children}
+            <IsLayerShownContext value={isShown}>{children}</IsLayerShownContext>
         </View>
     )
 }

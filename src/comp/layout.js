@@ -3,6 +3,8 @@ import { color, space } from '../theme.js'
 
 export const layout = StyleSheet.create({
     fill: { flex: 1, minWidth: 0 },
+    row: { flexDirection: 'row', alignItems: 'center' },
+    spread: { justifyContent: 'space-between' },
     rigid: { flexShrink: 0 },
     padded: { padding: space.gutter },
     gutters: { paddingHorizontal: space.gutter },
@@ -11,8 +13,7 @@ export const layout = StyleSheet.create({
 })
 
 export function Row({ gap = space.gap, isSpread, style, ...props }) {
-    const justifyContent = isSpread ? 'space-between' : 'flex-start'
-    return <View style={[{ flexDirection: 'row', alignItems: 'center', justifyContent, gap }, style]} {...props} />
+    return <View style={[layout.row, isSpread && layout.spread, { gap }, style]} {...props} />
 }
 
 export function Column({ gap = space.gap, style, ...props }) {

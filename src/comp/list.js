@@ -8,6 +8,8 @@ import { layout } from './layout.js'
 import { Touchable } from './touchable.js'
 
 const ADD_BUTTON_SIZE = 56
+// Rows this far outside the viewport are rendered too, which delays every change of tab.
+const DRAW_DISTANCE = 150
 // New items arrive at the top, and should be seen there.
 const SHOW_NEW_ITEMS = { disabled: true }
 
@@ -29,6 +31,7 @@ export function List({ items, renderItem, keyOf = idOf, empty, add, view, isOnPa
                     ref={listRef}
                     data={items}
                     keyExtractor={keyOf}
+                    drawDistance={DRAW_DISTANCE}
                     renderItem={({ item, index }) => renderItem(item, index)}
                     keyboardShouldPersistTaps="handled"
                     maintainVisibleContentPosition={SHOW_NEW_ITEMS}

@@ -1,5 +1,5 @@
-import { View } from 'react-native'
-import { color } from '../theme.js'
+import { StyleSheet, View } from 'react-native'
+import { color, space } from '../theme.js'
 import { clamp } from '../util/list.js'
 
 /** Without a `label` it is decoration, for places where the text beside it gives the figures. */
@@ -14,11 +14,12 @@ export function ProgressBar({ fraction, tone = 'accent', height = 8, label, styl
         'aria-valuenow': Math.floor(percent),
     }
     return (
-        <View
-            {...meaning}
-            style={[{ height, borderRadius: height / 2, backgroundColor: color.track, overflow: 'hidden' }, style]}
-        >
+        <View {...meaning} style={[styles.track, style]}>
             <View style={{ height, width: `${percent}%`, backgroundColor: color[tone] }} />
         </View>
     )
 }
+
+const styles = StyleSheet.create({
+    track: { borderRadius: space.radius, backgroundColor: color.track, overflow: 'hidden' },
+})

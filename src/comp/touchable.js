@@ -1,7 +1,13 @@
-import { Pressable } from 'react-native'
+import { Pressable, StyleSheet } from 'react-native'
 import { color } from '../theme.js'
 
 export function Touchable({ role = 'button', label, isDisabled, style, ...props }) {
-    const look = ({ pressed }) => [style, { outlineColor: color.focus, opacity: isDisabled ? 0.4 : pressed ? 0.6 : 1 }]
-    return <Pressable role={role} aria-label={label} disabled={isDisabled} style={look} {...props} />
+    const getStyle = ({ pressed }) => [styles.base, style, pressed && styles.pressed, isDisabled && styles.disabled]
+    return <Pressable role={role} aria-label={label} disabled={isDisabled} style={getStyle} {...props} />
 }
+
+const styles = StyleSheet.create({
+    base: { outlineColor: color.focus },
+    pressed: { opacity: 0.6 },
+    disabled: { opacity: 0.4 },
+})

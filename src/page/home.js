@@ -1,12 +1,11 @@
-import { useIsFocused } from '@react-navigation/native'
 import { memo, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
 import { useSnapshot } from 'valtio'
+import { BackButtonHandler } from '../comp/back-button-handler.js'
 import { BottomBar } from '../comp/bottom-bar.js'
 import { layout } from '../comp/layout.js'
 import { Layer } from '../comp/layer.js'
-import { useBackButton } from '../comp/use-back-button.js'
 import { isLinkList } from '../input/link-list.js'
 import { BrowserPage } from './browser/browser.js'
 import { DownloadsPage } from './download/list/downloads.js'
@@ -45,7 +44,6 @@ function useVisits() {
 export function HomePage({ navigation, route }) {
     const { t } = useTranslation()
     const { place = 'downloads', shownTaskId } = route.params ?? {}
-    const isFocused = useIsFocused()
     const [visited, setVisited] = useState([place])
 
     function showTab(tabName) {
@@ -58,17 +56,17 @@ export function HomePage({ navigation, route }) {
         setVisited([...visited, place])
     }
     useVisits()
-    useBackButton(isFocused && place !== 'downloads' && place !== 'browser' && (() => showTab('downloads')))
 
     return (
         <View style={layout.fill}>
             <View style={layout.fill}>
                 {PLACES.filter(({ value }) => visited.includes(value)).map(({ value, Page }) => (
                     <Layer key={value} isShown={value === place}>
-                        <Page isShown={isFocused && value === place} shownTaskId={shownTaskId} />
+                        <Page shownTaskId={shownTaskId} />
                     </Layer>
                 ))}
             </View>
+            <BackButtonHandler onBack={place !== 'downloads' && place !== 'browser' && (() => showTab('downloads'))} />
             <BottomBar
                 items={PLACES.map((item) => ({ ...item, title: t(`${item.value}.title`) }))}
                 value={place}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSnapshot } from 'valtio'
-import { Layer } from '../../comp/layer.js'
+import { Layer, useIsLayerVisible } from '../../comp/layer.js'
 import { layout } from '../../comp/layout.js'
 import { useBackButton } from '../../comp/use-back-button.js'
 import { useDialogs } from '../../comp/use-dialogs.js'
@@ -44,7 +44,8 @@ function useOffers(isShown) {
     )
 }
 
-export function BrowserPage({ isShown }) {
+export function BrowserPage() {
+    const isShown = useIsLayerVisible()
     const { t } = useTranslation()
     const { browser } = useCore()
     const dialogs = useDialogs()

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '../../../comp/button.js'
 import { Screen } from '../../../comp/screen.js'
+import { useValueAfterPaint } from '../../../comp/use-value-after-paint.js'
 import { useCore, useTask } from '../../shared/use-core.js'
 import { useIsConcealed, useLeaveWhen } from '../../shared/use-leave-when.js'
 import { useTaskActions } from '../use-task-actions.js'
@@ -15,6 +16,7 @@ export function TaskDetailPage({ route }) {
     const task = useTask(route.params.id)
     const actions = useTaskActions()
     const showMenu = useTaskMenu()
+    const hasPainted = useValueAfterPaint(true, false)
     const isGone = useIsConcealed(task) || !task || Boolean(task.removal)
     useLeaveWhen(isGone)
     if (isGone) {
@@ -30,9 +32,13 @@ export function TaskDetailPage({ route }) {
         >
             <Headline task={task} />
             <TaskNotices task={task} />
-            {task.state === 'running' ? <SpeedCard task={task} /> : null}
-            <ChunkCard task={task} />
-            <TaskRows task={download.get(task.id)} />
+            {hasPainted ? (
+                <>
+                    {task.state === 'running' ? <SpeedCard task={task} /> : null}
+                    <ChunkCard task={task} />
+                    <TaskRows task={download.get(task.id)} />
+                </>
+            ) : null}
         </Screen>
     )
 }

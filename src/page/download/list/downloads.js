@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSnapshot } from 'valtio'
+import { BackButtonHandler } from '../../../comp/back-button-handler.js'
 import { List } from '../../../comp/list.js'
 import { SearchBar } from '../../../comp/search-bar.js'
 import { Tabs } from '../../../comp/tabs.js'
-import { useBackButton } from '../../../comp/use-back-button.js'
 import { useStableCallback } from '../../../comp/use-stable-callback.js'
+import { useValueAfterPaint } from '../../../comp/use-value-after-paint.js'
 import { searchTasks, SORTS, splitIntoTabs, tabOf, TABS } from '../../../download/task-views.js'
 import { toggleItem } from '../../../util/list.js'
 import { LabelFilterBar, useLabelFilter } from '../../shared/labels.js'
@@ -59,7 +60,7 @@ function useEmptyState({ hasTasks, isFiltered, byTab, tab, setTab }) {
           }
 }
 
-export function DownloadsPage({ isShown, shownTaskId }) {
+export function DownloadsPage({ shownTaskId }) {
     const { t } = useTranslation()
     const go = useGo()
     const showMenu = useTaskMenu()
@@ -73,8 +74,9 @@ export function DownloadsPage({ isShown, shownTaskId }) {
     const labelled = useLabelFilter(tasks)
     const found = useMemo(() => searchTasks(labelled, query ?? ''), [labelled, query])
     const byTab = useMemo(() => splitIntoTabs(found), [found])
-    const shown = useMemo(() => SORTS[sortOrder](byTab[tab]), [byTab, tab, sortOrder])
-    const empty = useEmptyState({ hasTasks: tasks.length > 0, isFiltered: found !== tasks, byTab, tab, setTab })
+    const listedTab = useValueAfterPaint(tab)
+    const shown = useMemo(() => SORTS[sortOrder](byTab[listedTab]), [byTab, listedTab, sortOrder])
+    const empty = useEmptyState({ hasTasks: tasks.length > 0, isFiltered: found !== tasks, byTab, tab: listedTab, setTab })
 
     const endSelection = () => setSelection(null)
     const endSearch = () => setQuery(null)
@@ -90,7 +92,6 @@ export function DownloadsPage({ isShown, shownTaskId }) {
                   onPress: () => select([task]),
               }),
     )
-    useBackButton(isShown && ((selection && endSelection) || (query !== null && endSearch)))
 
     const tabs = TABS.map((value) => ({
         value,
@@ -119,11 +120,12 @@ export function DownloadsPage({ isShown, shownTaskId }) {
                 />
             )}
             {query === null ? <Summary /> : null}
+            <BackButtonHandler onBack={selection ? endSelection : query !== null && endSearch} />
             <LabelFilterBar />
             <Tabs tabs={tabs} value={tab} onChange={setTab} />
             <List
                 items={shown}
-                view={`${tab} ${sortOrder} ${query}`}
+                view={`${listedTab} ${sortOrder} ${query}`}
                 extraData={selection}
                 renderItem={({ id }) => (
                     <TaskRow id={id} isSelected={selection?.has(id)} onPress={onPress} onLongPress={onLongPress} />

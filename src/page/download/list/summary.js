@@ -16,7 +16,7 @@ function TotalSpeed() {
     const { t } = useTranslation()
     const [amount, unit] = formatSpeed(useSnapshot(useCore().download.state.totals).speed).split(' ')
     return (
-        <View style={layout.fill}>
+        <View style={styles.speed}>
             <Caption>{t('downloads.totalSpeed')}</Caption>
             <Text size="display" tone="accent" isTabular lines={1}>
                 {amount}
@@ -31,7 +31,7 @@ function QuotaUse() {
     const { usedBytes, limitBytes, period } = useSnapshot(useCore().quota.saved)
     return (
         <Column gap={6} style={[layout.fill, styles.quota]}>
-            <Row isSpread>
+            <Row isSpread gap={0} style={styles.quotaText}>
                 <Caption lines={1}>{t(`quota.current.${period}`)}</Caption>
                 <Caption isTabular style={layout.rigid}>
                     {formatShare(usedBytes, limitBytes)}
@@ -78,5 +78,7 @@ export const Summary = memo(function Summary() {
 const styles = StyleSheet.create({
     summary: { paddingHorizontal: space.gutter, paddingBottom: space.inset },
     figures: { alignItems: 'flex-end' },
+    speed: { width: '44%' },
     quota: { paddingBottom: 6 },
+    quotaText: { flexWrap: 'wrap', columnGap: space.gap },
 })
