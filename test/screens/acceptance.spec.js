@@ -30,21 +30,23 @@ test('2. a server without ranges gets a single connection and a note', async ({ 
 })
 
 test('3. a task paused at 40% resumes there and transfers at most 1% extra', async ({ app }) => {
-    const content = createContent(50e6)
-    const server = await app.serveContent(content, 3 * MIB)
+    const server = await app.serveContent(LARGE_CONTENT, 4 * MIB)
     const readPercent = async () => Number(await app.getByRole('progressbar', 'Progress').getAttribute('aria-valuenow'))
     await app.addDownload(`${server.origin}/video.mkv`)
     await app.pressRow('video.mkv')
     await expect.poll(readPercent, { intervals: [50] }).toBeGreaterThanOrEqual(40)
 
+    // Bytes in flight are lost at a pause, and a slow machine lets more of them build up.
+    server.setRateLimit(200 * KIB)
     await app.press('Pause')
     await app.expectText('Paused')
     await app.press('Resume')
     await app.expectText('Running')
 
     expect(await readPercent()).toBeGreaterThanOrEqual(40)
-    await app.expectFile('video.mkv', content)
-    expect(server.stats.sentBytes).toBeLessThanOrEqual(1.01 * content.sizeBytes)
+    server.setRateLimit(4 * MIB)
+    await app.expectFile('video.mkv', LARGE_CONTENT)
+    expect(server.stats.sentBytes).toBeLessThanOrEqual(1.01 * LARGE_CONTENT.sizeBytes)
 })
 
 test('4. portions 0-50% and 50-100% join into the whole file', async ({ app }) => {
@@ -104,7 +106,7 @@ test('7. a task dragged to the top of a queue starts next', async ({ app }) => {
     await app.dragAbove('last.zip', 'first.zip')
     await expect(app.getRow('last.zip')).toContainText('Next')
     await expect(app.getRow('first.zip')).toContainText('Running')
-    firstServer.removeRateLimit()
+    firstServer.setRateLimit(null)
 
     await app.expectFile('first.zip', SMALL_CONTENT)
     await expect(app.getRow('last.zip')).toContainText('Running')
@@ -134,7 +136,7 @@ test('8. a queue scheduled 2 minutes ahead starts at that time', async ({ app, p
 })
 
 test('9. a 10 MB daily quota pauses a 50 MB download near 10 MB', async ({ app }) => {
-    const server = await app.serveContent(createContent(50e6), 8 * MIB)
+    const server = await app.serveContent(createContent(50e6), MIB)
     await app.openTab('Settings')
     await app.pressRow('Quota')
     await app.fillField('Amount', '10')

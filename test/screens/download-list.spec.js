@@ -47,7 +47,7 @@ test('Pause all and Resume all apply to every task', async ({ app, page }) => {
     await app.press('Pause all')
     await expect(getTaskRows(page)).toHaveText([/Paused/, /Paused/, /Paused/])
 
-    server.removeRateLimit()
+    server.setRateLimit(null)
     await app.press('More')
     await app.press('Resume all')
     await app.expectText('Nothing is downloading')
@@ -119,7 +119,7 @@ test('running tasks continue after a page reload', async ({ app, page }) => {
     await expect(app.getRow('part9')).toContainText('kB/s')
 
     await page.reload()
-    server.removeRateLimit()
+    server.setRateLimit(null)
 
     await app.expectFile('part9.zip', CONTENT)
 })

@@ -23,15 +23,15 @@ export async function launchApp(page, dataDirectory = makeTempFolder()) {
     const url = `${buildServer.origin}/index.html?host=${host.port}`
     const pageActions = createPageActions(page)
 
-    /** `bytesPerSecond` is shared by all connections to the server, until its `removeRateLimit` is called. */
+    /** `bytesPerSecond` is shared by all connections to the server. Null means no limit. */
     async function serveHandler(handler, bytesPerSecond = null) {
         const networkShape = { linkRate: bytesPerSecond }
         const server = await startServer(handler, networkShape)
         servers.push(server)
         return {
             ...server,
-            removeRateLimit() {
-                networkShape.linkRate = null
+            setRateLimit(newBytesPerSecond) {
+                networkShape.linkRate = newBytesPerSecond
             },
         }
     }
