@@ -26,7 +26,7 @@ const library = (file) => () =>
     replyWith(200, { 'content-type': 'text/javascript' }, fs.readFileSync(createRequire(import.meta.url).resolve(file)))
 
 /** A fragmented stream's files, end to end, are an MP4. */
-export function readTrailer() {
+function readTrailer() {
     const folder = path.join(HLS_FIXTURES, 'fmp4')
     const names = fs.readFileSync(path.join(folder, 'index.m3u8'), 'utf8').match(/(?<=URI=")[^"]+|^[^#\s]+$/gm)
     return contentOf(Buffer.concat(names.map((name) => fs.readFileSync(path.join(folder, name)))))

@@ -7,7 +7,7 @@ import { sumOf } from '../util/list.js'
 const SHORT_WAITS = ['network', 'wifi', 'battery']
 
 /** What the service's notification says, or null when there is no need for one. It holds no file's name. */
-export function describeService({ download, storage }) {
+function describeService({ download, storage }) {
     const running = download
         .list()
         .filter(isRunning)

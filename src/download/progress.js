@@ -6,10 +6,10 @@ import { sumOf } from '../util/list.js'
 import { sizeOf } from './task.js'
 
 const SPEED_WINDOW_MS = 2 * SECOND_MS
-export const HISTORY_SECONDS = 60
+const HISTORY_SECONDS = 60
 
 /** The chunk bars are a view of the pieces, so changing the threads loses nothing. */
-export function describeChunks(task, pieces, { threads = task.threads, unfinishedState = 'pending', retries = 0 } = {}) {
+function describeChunks(task, pieces, { threads = task.threads, unfinishedState = 'pending', retries = 0 } = {}) {
     if (!task.remote || task.totalBytes === null) {
         return []
     }
