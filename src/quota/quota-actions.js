@@ -1,4 +1,4 @@
-import { DAY_MS } from '../constant.js'
+import { DAY_MS, MIB } from '../constant.js'
 import { Failure } from '../failure.js'
 import { parseSize, UNIT_BYTES } from '../input/number.js'
 import { sumOf } from '../util/list.js'
@@ -6,6 +6,8 @@ import { formatWallDate, MAX_TIME_ZONE_SHIFT_MS, toInstant, toWall } from '../ut
 import { getPeriodBounds } from './period.js'
 
 const USAGE_RETENTION_MS = 32 * DAY_MS
+// Bounds the usage that a kill can lose while a limit is set.
+const MAX_UNCOUNTED_BYTES = 2 * MIB
 
 /** Usage is recorded per local date, so that changing the period or the time zone neither drops nor adds any. */
 export function createQuotaActions(clock, { saved, state }) {
@@ -53,7 +55,8 @@ export function createQuotaActions(clock, { saved, state }) {
 
         count(byteCount) {
             uncountedBytes += byteCount
-            if (uncountedBytes >= allowedBytes) {
+            const hasLimit = allowedBytes !== Infinity
+            if (hasLimit && uncountedBytes >= Math.min(allowedBytes, MAX_UNCOUNTED_BYTES)) {
                 updateUsage()
             }
         },

@@ -155,3 +155,15 @@ test('an invalid amount is rejected', async (t) => {
     assert.throws(() => quota.setLimit({ amount: '-5', unit: 'MB' }), { code: 'number-invalid' })
     assert.throws(() => quota.setLimit({ amount: '1,500', unit: 'MB' }), { code: 'number-ambiguous' })
 })
+
+test('a kill at full speed loses less than 4 MB of usage', async (t) => {
+    const app = await openPlannerApp(t, { shape: NETWORKS.steady })
+    app.quota.setLimit({ amount: '1', unit: 'GB' })
+    await app.addTasks(['large'], { threads: 16 })
+    await app.advanceSeconds(1.9)
+    const { sentBytes } = app.server.stats
+
+    await app.clock.finish(app.killAndReopen())
+
+    assert.ok(sentBytes - app.quota.saved.usedBytes < 4e6)
+})
