@@ -11,6 +11,7 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context'
 import { EmptyState } from './comp/empty-state.js'
+import { ErrorBoundary } from './comp/error-boundary.js'
 import { ICON_FONT } from './comp/icon.js'
 import { OverlayHost } from './comp/overlay-host.js'
 import { toProblem } from './failure.js'
@@ -68,7 +69,9 @@ export function App({ starting, onReady }) {
             <KeyboardAvoidingView behavior="padding" style={styles.page}>
                 <SafeAreaProvider>
                     <SafeAreaView style={styles.column}>
-                        <I18nextProvider i18n={i18n}>{isReady ? <Screens {...started} /> : null}</I18nextProvider>
+                        <I18nextProvider i18n={i18n}>
+                            <ErrorBoundary>{isReady ? <Screens {...started} /> : null}</ErrorBoundary>
+                        </I18nextProvider>
                     </SafeAreaView>
                 </SafeAreaProvider>
             </KeyboardAvoidingView>

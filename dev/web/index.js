@@ -3,6 +3,7 @@ import { Suspense, use } from 'react'
 import { proxy, useSnapshot } from 'valtio'
 import { App } from '../../src/app.js'
 import { startCore } from '../../src/core.js'
+import { Failure } from '../../src/failure.js'
 import { createStandInDevice } from '../device/stand-in-device.js'
 import { createSwitches } from '../device/switches.js'
 import { REPLACED_BY_ANOTHER_TAB } from '../wire.js'
@@ -22,6 +23,12 @@ async function boot() {
     const switches = createSwitches()
     const parts = {
         ...host.parts,
+        http: {
+            request: (options) =>
+                switches.network === 'none'
+                    ? Promise.reject(new Failure('host-not-found'))
+                    : host.parts.http.request(options),
+        },
         pickers: createPickers(host.parts.files, switches),
         clipboard: { read: () => navigator.clipboard.readText(), write: (text) => navigator.clipboard.writeText(text) },
         WebView: createWebView(host),

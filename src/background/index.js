@@ -1,6 +1,6 @@
 import { proxy } from 'valtio/vanilla'
 import { SECOND_MS } from '../constant.js'
-import { isUnfinished } from '../download/task.js'
+import { isUnfinished, losesProgressOnPause } from '../download/task.js'
 import { t } from '../locale/index.js'
 import { sleep } from '../util/abort.js'
 import { createCleanUps, repeatEvery } from '../util/repeat.js'
@@ -10,6 +10,7 @@ import { readIncomingText } from './incoming-link.js'
 import { createNotices } from './notices.js'
 import { createServiceUpdater, hasActiveTransfers } from './service.js'
 
+const NOT_PAUSED_ID = 'not-paused'
 const SUSPENDED_ID = 'suspended'
 
 /** Everything that happens outside the app's own screens: the service, alarms, notifications and links coming in. */
@@ -69,9 +70,24 @@ export function createBackground(core, { collections }) {
     const handleLifecycleChange = (stage) =>
         Promise.allSettled([core.save(), catchUp().then(core.save), platform === 'ios' && handleSuspension(stage)])
 
-    function noteTap({ action, taskId }) {
+    /** A notification cannot ask for confirmation, so a task that would lose its progress keeps running. */
+    function pauseResumableTasks() {
+        const tasks = core.download.list()
+        core.download.pause(tasks.filter((task) => !losesProgressOnPause(task)).map(({ id }) => id))
+        if (tasks.some(losesProgressOnPause)) {
+            const notification = {
+                id: NOT_PAUSED_ID,
+                title: t('notification.notPaused'),
+                body: t('notification.notPausedBody'),
+                taskId: null,
+            }
+            notifications.show(notification).catch(() => {})
+        }
+    }
+
+    function handleNotificationPress({ action, taskId }) {
         if (action === 'pause-all') {
-            core.download.pause(core.download.list().map(({ id }) => id))
+            pauseResumableTasks()
         } else {
             state.visit = { taskId }
         }
@@ -102,7 +118,7 @@ export function createBackground(core, { collections }) {
                 core.download.changes.subscribe(handleTaskChange),
                 core.download.runner.onBusy(sync),
                 lifecycle.subscribe(handleLifecycleChange),
-                notifications.subscribe(noteTap),
+                notifications.subscribe(handleNotificationPress),
                 links.subscribe((text) => (state.visit = { text: readIncomingText(text) })),
                 repeatEvery(clock, SECOND_MS, sync),
             )

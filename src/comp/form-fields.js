@@ -1,5 +1,6 @@
 import { Choice } from './choice.js'
 import { Field, Input } from './field.js'
+import { ScrollToError } from './form-scroll-view.js'
 import { Hint } from './notice.js'
 import { SwitchRow } from './rows.js'
 import { SteppedSlider } from './stepped-slider.js'
@@ -40,17 +41,22 @@ export function FormFields({ form, fields }) {
     return fields.filter(Boolean).map(({ name, control = 'text', ...props }) => {
         const Control = CONTROLS[control] ?? control
         return (
-            <Control
-                key={name}
-                value={form.values[name]}
-                error={form.errorOf(name)}
-                onChange={(value) => form.set({ [name]: value })}
-                {...props}
-            />
+            <ScrollToError key={name} form={form} fieldName={name}>
+                <Control
+                    value={form.values[name]}
+                    error={form.errorOf(name)}
+                    onChange={(value) => form.set({ [name]: value })}
+                    {...props}
+                />
+            </ScrollToError>
         )
     })
 }
 
 export function FormError({ form }) {
-    return form.errorOf('form') ? <Hint tone="bad">{form.errorOf('form')}</Hint> : null
+    return form.errorOf('form') ? (
+        <ScrollToError form={form} fieldName="form">
+            <Hint tone="bad">{form.errorOf('form')}</Hint>
+        </ScrollToError>
+    ) : null
 }

@@ -2,29 +2,35 @@ import { createContext, use, useEffect, useMemo, useState } from 'react'
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native'
 import { color, space } from '../theme.js'
 import { Button } from './button.js'
-import { layout, Row } from './layout.js'
+import { Column, layout, Row } from './layout.js'
 import { Text } from './text.js'
 
 const TOAST_MS = 5000
+const MAX_TOAST_COUNT = 3
 
 const OverlayContext = createContext(null)
 
 export const useOverlay = () => use(OverlayContext)
 
-function Toast({ toast: { text, action, ms = TOAST_MS }, onEnd }) {
+function Toast({ toast: { key, text, action, ms = TOAST_MS }, onDismiss }) {
     useEffect(() => {
-        const timer = setTimeout(onEnd, ms)
+        const timer = setTimeout(() => onDismiss(key), ms)
         return () => clearTimeout(timer)
-    }, [ms, onEnd])
+    }, [key, ms, onDismiss])
 
     useEffect(() => {
         AccessibilityInfo.announceForAccessibility(text)
     }, [text])
 
+    function runAction() {
+        action.onPress()
+        onDismiss(key)
+    }
+
     return (
         <Row role="status" style={styles.toast}>
             <Text style={[layout.fill, styles.toastText]}>{text}</Text>
-            {action ? <Button kind="quiet" title={action.title} onPress={() => onEnd(action.onPress())} /> : null}
+            {action ? <Button kind="quiet" title={action.title} onPress={runAction} /> : null}
         </Row>
     )
 }
@@ -35,7 +41,7 @@ function Toast({ toast: { text, action, ms = TOAST_MS }, onEnd }) {
  */
 export function OverlayHost({ children }) {
     const [sheets, setSheets] = useState([])
-    const [toast, setToast] = useState(null)
+    const [toasts, setToasts] = useState([])
 
     const overlay = useMemo(() => {
         const closers = new Set()
@@ -54,11 +60,15 @@ export function OverlayHost({ children }) {
                     const sheet = { key: Math.random(), element: render(close), close }
                     setSheets((shown) => [...shown, sheet])
                 }),
-            toast: (text, options) => setToast({ key: Math.random(), text, ...options }),
-            endToast: () => setToast(null),
+            /** Replaces earlier toasts, except those that offer an action such as Undo. */
+            toast(text, options) {
+                const toast = { key: Math.random(), text, ...options }
+                setToasts((shownToasts) => [...shownToasts.filter(({ action }) => action), toast].slice(-MAX_TOAST_COUNT))
+            },
+            dismissToast: (toastKey) => setToasts((shownToasts) => shownToasts.filter(({ key }) => key !== toastKey)),
             closeAll() {
                 closers.forEach((close) => close())
-                setToast(null)
+                setToasts([])
             },
         }
     }, [])
@@ -70,7 +80,11 @@ export function OverlayHost({ children }) {
                 <View style={layout.fill} {...covered(sheets.length > 0)}>
                     {children}
                 </View>
-                {toast ? <Toast key={toast.key} toast={toast} onEnd={overlay.endToast} /> : null}
+                <Column style={styles.toasts}>
+                    {toasts.map((toast) => (
+                        <Toast key={toast.key} toast={toast} onDismiss={overlay.dismissToast} />
+                    ))}
+                </Column>
                 {sheets.map((sheet) => (
                     <View key={sheet.key} style={StyleSheet.absoluteFill} {...covered(sheet !== sheets.at(-1))}>
                         {sheet.element}
@@ -82,11 +96,14 @@ export function OverlayHost({ children }) {
 }
 
 const styles = StyleSheet.create({
-    toast: {
+    toasts: {
         position: 'absolute',
         left: space.gutter,
         right: space.gutter,
         bottom: 3 * space.touch + space.gap,
+        pointerEvents: 'box-none',
+    },
+    toast: {
         paddingLeft: space.inset,
         borderRadius: space.radius,
         backgroundColor: color.raised,

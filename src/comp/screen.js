@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { space } from '../theme.js'
-import { Buttons, IconButton } from './button.js'
+import { ActionBar } from './action-bar.js'
+import { IconButton } from './button.js'
+import { FormScrollView } from './form-scroll-view.js'
 import { layout, Row } from './layout.js'
 import { Text } from './text.js'
 
@@ -32,9 +34,9 @@ export function Header({ title, backIcon = 'arrow-left', backLabel, onBack, chil
 
 export function Scroll({ children }) {
     return (
-        <ScrollView keyboardShouldPersistTaps="handled" style={layout.fill} contentContainerStyle={styles.content}>
+        <FormScrollView style={layout.fill} contentContainerStyle={styles.content}>
             {children}
-        </ScrollView>
+        </FormScrollView>
     )
 }
 
@@ -64,7 +66,7 @@ export function Screen({ title, headerEnd, actions = [], scrolls = true, childre
             {scrolls ? <Scroll>{children}</Scroll> : <View style={layout.fill}>{children}</View>}
             {actions.some(Boolean) ? (
                 <View style={styles.footer}>
-                    <Buttons items={actions} />
+                    <ActionBar actions={actions} />
                 </View>
             ) : null}
         </View>

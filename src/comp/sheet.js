@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { color, space } from '../theme.js'
-import { Buttons } from './button.js'
+import { ActionBar } from './action-bar.js'
+import { FormScrollView } from './form-scroll-view.js'
 import { layout } from './layout.js'
 import { Text } from './text.js'
 import { useBackButton } from './use-back-button.js'
@@ -24,20 +25,16 @@ export function Sheet({ title, text, actions, onClose, scrolls = true, closesOut
                     {title}
                 </Text>
                 {scrolls ? (
-                    <ScrollView
-                        keyboardShouldPersistTaps="handled"
-                        style={styles.scroll}
-                        contentContainerStyle={styles.content}
-                    >
+                    <FormScrollView style={styles.scroll} contentContainerStyle={styles.content}>
                         {text ? <Text tone="dim">{text}</Text> : null}
                         {children}
-                    </ScrollView>
+                    </FormScrollView>
                 ) : (
                     children
                 )}
                 {actions ? (
                     <View style={layout.gutters}>
-                        <Buttons items={actions} />
+                        <ActionBar actions={actions} />
                     </View>
                 ) : null}
             </View>

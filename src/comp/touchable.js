@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet } from 'react-native'
 import { color } from '../theme.js'
 
-export function Touchable({ role = 'button', label, isDisabled, style, ...props }) {
+export function Touchable({ role = 'button', label, isDisabled, ignoresPresses, style, ...props }) {
     const getStyle = ({ pressed }) => [styles.base, style, pressed && styles.pressed, isDisabled && styles.disabled]
-    return <Pressable role={role} aria-label={label} disabled={isDisabled} style={getStyle} {...props} />
+    return <Pressable role={role} aria-label={label} disabled={isDisabled || ignoresPresses} style={getStyle} {...props} />
 }
 
 const styles = StyleSheet.create({

@@ -2,15 +2,25 @@ import { useRef, useState } from 'react'
 import { toProblem } from '../failure.js'
 import { describeProblem } from '../locale/index.js'
 
+function groupProblemsByField(problem, fallbackFieldName) {
+    if (problem === null || problem.code === 'cancelled') {
+        return {}
+    }
+    return problem.code === 'invalid' ? problem.details : { [fallbackFieldName]: problem }
+}
+
 /** A form's values and errors. It has no rules: `submit` runs an action, and shows each failure beside its field. */
 export function useForm(initial) {
     const [start] = useState(initial)
     const [values, setValues] = useState(start)
     const [problems, setProblems] = useState({})
+    const [invalidFieldNames, setInvalidFieldNames] = useState([])
     const isSubmitting = useRef(false)
 
     return {
         values,
+        /** A new array after every submit. */
+        invalidFieldNames,
         isChanged: JSON.stringify(values) !== JSON.stringify(start),
         errorOf: (name) => problems[name] && describeProblem(problems[name]).text,
 
@@ -30,8 +40,8 @@ export function useForm(initial) {
             }
         },
 
-        /** Gives whether the action succeeded. A failure that names no field is shown beside `blamed`. */
-        async submit(action, blamed = 'form') {
+        /** Gives whether the action succeeded. A failure that names no field is shown beside `fallbackFieldName`. */
+        async submit(action, fallbackFieldName = 'form') {
             if (isSubmitting.current) {
                 return false
             }
@@ -40,9 +50,9 @@ export function useForm(initial) {
                 .then(action)
                 .then(() => null, toProblem)
             isSubmitting.current = false
-            setProblems(
-                problem?.code === 'invalid' ? problem.details : { [blamed]: problem?.code === 'cancelled' ? null : problem },
-            )
+            const problemsByField = groupProblemsByField(problem, fallbackFieldName)
+            setProblems(problemsByField)
+            setInvalidFieldNames(Object.keys(problemsByField))
             return problem === null
         },
     }

@@ -52,12 +52,23 @@ function toRequest(values, { usesBrowserCookies }) {
 
 export const readRequest = (draft) => toRequest(readFields(requestReaders(draft)), draft)
 
+/** `file` is the result of a HEAD request. Returns false while there is none, or if it failed. */
+export const lacksRangeSupport = (file) => file?.problem === null && (file.isStream || !file.acceptsRanges)
+
+function readPortion({ portion: portionInput, file }) {
+    const portion = portionInput ? parsePortion(portionInput, file?.totalBytes) : null
+    if (portion && lacksRangeSupport(file)) {
+        throw new Failure('portion-unavailable')
+    }
+    return portion
+}
+
 export function readDraft(draft, defaultThreads) {
     const values = readFields({
         ...requestReaders(draft),
         fileName: () => (draft.fileName?.trim() ? cleanName(draft.fileName) : null),
         threads: () => checkWithin(draft.threads ?? defaultThreads, THREADS, 'threads'),
-        portion: () => (draft.portion ? parsePortion(draft.portion, draft.file?.totalBytes) : null),
+        portion: () => readPortion(draft),
         expectedHash: () => parseHash(draft.expectedHash ?? ''),
         startAt: () => (draft.isScheduled ? parseTime(draft.startAt) : null),
     })

@@ -50,7 +50,7 @@ export function launchAppForEachTest() {
 export const findHeading = (name) => screen.findByRole('heading', { name })
 
 export async function pressButton(name) {
-    fireEvent.press(await screen.findByRole('button', { name }))
+    fireEvent.press(await screen.findByRole('button', { name, disabled: false }))
 }
 
 export async function pressTab(name) {

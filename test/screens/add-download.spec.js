@@ -189,3 +189,38 @@ test('an inserted SD card is offered and receives the file', async ({ app }) => 
 
     await app.expectFile('notes.zip', CONTENT, 'sd/Tributary')
 })
+
+test('a failed submit scrolls to its error', async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 500 })
+    await app.openAddDownload('nonsense')
+    await app.getRow('Sign-in').scrollIntoViewIfNeeded()
+
+    await app.press('Download')
+
+    await expect(app.getByText('That is not a complete link.')).toBeInViewport()
+})
+
+test('a link shared over a filled form returns to that form', async ({ app, page }) => {
+    const server = await app.serveContent(CONTENT)
+    await app.openAddDownload('unfinished')
+
+    await page.evaluate((url) => window.phone.shareLink(url), `${server.origin}/notes.zip`)
+    await app.expectText('can be split')
+    await app.press('Download')
+    await app.press('Use app folder')
+
+    await expect(app.getByRole('textbox', 'Link')).toHaveValue('unfinished')
+})
+
+test('removing the selected SD card falls back to internal storage', async ({ app }) => {
+    await app.setSwitches({ hasCard: true })
+    await app.press('Add URL')
+    await app.press('SD card', 'radio')
+    await app.pressInPicker('SD card/Tributary')
+    await expect(app.getByRole('radio', 'SD card')).toBeChecked()
+
+    await app.setSwitches({ hasCard: false })
+
+    await expect(app.getByRole('radio', 'Internal')).toBeChecked()
+    await expect(app.getByRole('radio', 'SD card')).toBeHidden()
+})

@@ -123,3 +123,16 @@ test('running tasks continue after a page reload', async ({ app, page }) => {
 
     await app.expectFile('part9.zip', CONTENT)
 })
+
+test('Undo outlasts a later toast', async ({ app }) => {
+    await completeThreeTasks(app)
+    await app.longPressRow('part9')
+    await app.press('Delete')
+    await app.press('Delete')
+
+    await app.longPressRow('part10')
+    await app.press('Copy link')
+
+    await app.expectText('Copied')
+    await expect(app.getByRole('button', 'Undo')).toBeVisible()
+})

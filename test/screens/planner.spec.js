@@ -56,7 +56,7 @@ test('a schedule whose whole window has passed shows as missed and offers Start 
     await expect(app.getRow('Serial')).toContainText('Missed')
 
     await app.press('Start now')
-    await expect(app.getRow('Serial')).toContainText('Running now')
+    await expect(app.getRow('Serial')).toContainText('On now')
 })
 
 test('a label name that differs only in case and spaces is refused', async ({ app }) => {
@@ -102,4 +102,14 @@ test('a quota typed with a decimal comma shows in the header', async ({ app }) =
 
     await app.openTab('Downloads')
     await app.expectText('0 of 1.5 GB')
+})
+
+test('adding a task without the filtered label clears the filter', async ({ app }) => {
+    const server = await app.serveContent(CONTENT, 20 * KIB)
+    await app.createLabel('Linux')
+    await app.pressRow('Linux')
+
+    await app.addDownload(`${server.origin}/song.flac`)
+
+    await app.expectText('song.flac')
 })

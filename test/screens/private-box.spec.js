@@ -1,4 +1,4 @@
-import { KIB } from '../../src/constant.js'
+import { KIB, MINUTE_MS } from '../../src/constant.js'
 import { createContent } from '../server/content.js'
 import { expect, test } from './support/test.js'
 
@@ -128,4 +128,21 @@ test('Forgot PIN erases the box', async ({ app }) => {
 
     await app.expectText('Keep downloads out of sight')
     expect(app.listFiles('private')).toEqual([])
+})
+
+test('a double tap on Delete does not confirm the deletion', async ({ app, page }) => {
+    await page.clock.install()
+    await openBoxWithFinishedFile(app)
+    await app.pressRow('diary.pdf')
+    await app.press('Show details')
+    await expect(app.getByRole('button', 'Delete')).toBeEnabled()
+    const { x, y } = await app.getByRole('button', 'Delete').boundingBox()
+    await page.clock.pauseAt(Date.now() + MINUTE_MS)
+
+    await page.mouse.click(x + 20, y + 20)
+    await page.mouse.click(x + 20, y + 20)
+    await page.clock.resume()
+
+    await app.press('Cancel')
+    expect(app.listFiles('private')).toHaveLength(1)
 })

@@ -78,12 +78,31 @@ test('a mistyped hash is corrected without another request', async ({ app }) => 
     expect(server.stats.requests).toHaveLength(requestCount)
 })
 
-test('pausing a task that cannot resume warns first', async ({ app }) => {
-    const server = await app.serveHandler(BEHAVIOURS['has no ranges'](CONTENT), 10 * KIB)
-    await app.addDownload(`${server.origin}/notes.zip`)
-    await expect(app.getRow('notes.zip')).toContainText('kB/s')
+test.describe('a task that cannot resume warns before', () => {
+    test.beforeEach(async ({ app }) => {
+        const server = await app.serveHandler(BEHAVIOURS['has no ranges'](CONTENT), 10 * KIB)
+        await app.createQueue('Serial')
+        await app.addDownload(`${server.origin}/notes.zip`)
+        await app.expectText('Using a single connection')
+        await app.pressRow('notes.zip')
+    })
 
-    await app.press('Pause notes.zip')
+    test('it is paused', async ({ app }) => {
+        await app.press('Pause')
 
-    await app.expectScreen('This server cannot resume')
+        await app.expectScreen('This server cannot resume')
+    })
+
+    test('its output directory changes', async ({ app }) => {
+        await app.pressRow('Save to')
+        await app.selectOption('Choose folder', /^App folder/)
+
+        await app.expectScreen('This server cannot resume')
+    })
+
+    test('it joins a queue', async ({ app }) => {
+        await app.selectOption('Queue', 'Serial')
+
+        await app.expectScreen('This server cannot resume')
+    })
 })

@@ -88,9 +88,9 @@ export const task = {
     copyLink: 'Copy link',
     copyDetails: 'Copy details',
     pauseWarningTitle: 'This server cannot resume',
-    pauseWarning: 'If you pause, the download starts again from the beginning.',
+    pauseWarning: 'If this stops the download, it starts again from the beginning.',
     keepGoing: 'Keep going',
-    pauseAnyway: 'Pause anyway',
+    interruptAnyway: 'Do it anyway',
     deleteTitle_one: 'Delete {{name}}?',
     deleteTitle_other: 'Delete {{count, number}} downloads?',
     deleteUnfinished: 'What has been fetched of an unfinished download is discarded.',
@@ -135,6 +135,7 @@ export const add = {
     isList: 'This stands for several links',
     asList: 'Add them all',
     duplicateTitle: 'This link is already in your list',
+    added: 'Added to your downloads',
     showDuplicate: 'Show it',
 }
 
@@ -181,6 +182,8 @@ export const portion = {
     done: 'This is a portion: {{portion}}',
     joinLater: 'Range Joiner, in Tools, puts portions together.',
     next: 'Download the next part',
+    hashHint: 'Checked against this portion only',
+    hashText: 'The whole file’s hash cannot match. Join the portions first, then use Hash Checker.',
 }
 
 export const space = {

@@ -40,6 +40,7 @@ export const problem = {
     'portion-percent': ['A percentage goes from 0 to 100.'],
     'portion-outside': ['The portion goes past the end of the file.', 'Its last byte is {{lastByte, number}}.'],
     'portion-empty': ['That portion is less than one byte.', 'Make it wider.'],
+    'portion-unavailable': ['This link cannot be downloaded in portions.', 'Clear the portion to get the whole file.'],
     'portion-needs-ranges': ['This server sends only whole files.', 'Add the link again without a portion.'],
     'portion-of-stream': ['A video stream cannot be cut into portions.', 'Add the link again without one.'],
 
@@ -100,7 +101,10 @@ export const problem = {
     'storage-unavailable': ['Storage unavailable.', 'Put the SD card back and try again, or choose another folder.'],
     'storage-error': ['The folder could not be used.', 'Check that it is still there, and try again.'],
     'name-taken': ['Another file took that name just now.', 'Try again.'],
-    'file-missing': ['The file is no longer there.', 'It was moved or deleted, or its card is out.'],
+    'file-missing': [
+        'The file cannot be found.',
+        'Unless it was moved or deleted, put its card back, or choose its folder again to restore access.',
+    ],
     'join-gap': ['A part is shorter than it was.', 'Try again.'],
     'join-length': ['The joined file is not the size it should be.', 'Something else may be writing to it. Start over.'],
     'no-viewer': ['No app on this phone opens that.', 'Install one, or share it instead.'],

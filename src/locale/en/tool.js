@@ -39,6 +39,7 @@ export const hashChecker = {
     emptyTitle: 'Pick a file',
     emptyText: 'Compute its MD5, SHA-1 or SHA-256, and compare it with the published one.',
     expected: 'Expected value (optional)',
+    algorithmHint: 'Set by the length of the expected value.',
     check: 'Check',
 }
 

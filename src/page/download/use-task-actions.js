@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { useDialogs } from '../../comp/use-dialogs.js'
 import { UNDO_MS } from '../../download/remove-actions.js'
-import { canPause, canResume, isHeldBySchedule, losesProgressOnPause } from '../../download/task.js'
+import { canPause, canResume, isHeldBySchedule } from '../../download/task.js'
 import { formatPlace } from '../../locale/format.js'
+import { useConfirmInterruption } from '../shared/use-confirm-interruption.js'
 import { useCopy } from '../shared/use-copy.js'
 import { useCore } from '../shared/use-core.js'
 import { useFileActions } from '../shared/use-file-actions.js'
@@ -21,19 +22,13 @@ export function useTaskActions() {
     const { browser, download, privateBox, schedule } = useCore()
     const dialogs = useDialogs()
     const fileActions = useFileActions()
+    const confirmInterruption = useConfirmInterruption()
     const copy = useCopy()
     const go = useGo()
     const action = (title, icon, run) => ({ title, icon, onPress: () => dialogs.attempt(run) })
 
     async function pause(tasks) {
-        const warning = {
-            title: t('task.pauseWarningTitle'),
-            text: t('task.pauseWarning'),
-            cancelTitle: t('task.keepGoing'),
-            submitTitle: t('task.pauseAnyway'),
-            kind: 'danger',
-        }
-        if (!tasks.some(losesProgressOnPause) || (await dialogs.ask(warning))) {
+        if (await confirmInterruption(idsOf(tasks))) {
             await download.pause(idsOf(tasks))
         }
     }
@@ -73,6 +68,9 @@ export function useTaskActions() {
     async function hide(tasks) {
         if (!privateBox.state.hasPin) {
             return go.toBox(idsOf(tasks))
+        }
+        if (!(await confirmInterruption(idsOf(tasks)))) {
+            return
         }
         await dialogs.runJob(t('box.moving'), (job) => privateBox.moveIn(idsOf(tasks), job))
         dialogs.toast(t('box.moved', { count: tasks.length }))

@@ -15,6 +15,7 @@ import { space } from '../../theme.js'
 import { describeSize, describeStatus, fractionOf } from '../download/task-status.js'
 import { LabelChip } from '../shared/labels.js'
 import { useTaskPicker } from '../shared/task-picker.js'
+import { useAssignToQueue } from '../shared/use-confirm-interruption.js'
 import { useCore, useTask, useTasks } from '../shared/use-core.js'
 import { useGo } from '../shared/use-go.js'
 import { useLeaveWhen } from '../shared/use-leave-when.js'
@@ -47,6 +48,7 @@ function QueueDetail({ queue }) {
     const { t } = useTranslation()
     const core = useCore()
     const go = useGo()
+    const assignToQueue = useAssignToQueue()
     const pickTasks = useTaskPicker()
     const [shownCount, setShownCount] = useState(PAGE_SIZE)
     const { members, schedules, summary, toggle } = useQueueStatus(queue, useTasks())
@@ -61,7 +63,7 @@ function QueueDetail({ queue }) {
             multiple: true,
             isOffered: (task) => isUnfinished(task) && task.queueId !== id,
         })
-        core.queue.assign(
+        await assignToQueue(
             picked.map((task) => task.id),
             id,
         )

@@ -8,12 +8,14 @@ import { Row } from '../../comp/layout.js'
 import { Notice } from '../../comp/notice.js'
 import { ItemRow } from '../../comp/rows.js'
 import { useForm } from '../../comp/use-form.js'
+import { Failure } from '../../failure.js'
 import { formatDays, WEEK_FROM_MONDAY } from '../../locale/format.js'
 import { space } from '../../theme.js'
 import { toggleItem } from '../../util/list.js'
 import { LabelRow, QueueRow } from '../shared/grouping-rows.js'
 import { useTaskPicker } from '../shared/task-picker.js'
 import { timeField } from '../shared/time-field.js'
+import { useConfirmInterruption } from '../shared/use-confirm-interruption.js'
 import { useCore } from '../shared/use-core.js'
 
 function TaskTargetRow({ value, error, onChange }) {
@@ -72,7 +74,8 @@ function AlarmNotice() {
 
 export function ScheduleEditPage({ route }) {
     const { t } = useTranslation()
-    const { schedule } = useCore()
+    const { queue, schedule } = useCore()
+    const confirmInterruption = useConfirmInterruption()
     const { id } = route.params
     const {
         targetType = 'queue',
@@ -93,6 +96,14 @@ export function ScheduleEditPage({ route }) {
         wifiOnly,
         labelId,
     })
+
+    async function saveSchedule(values) {
+        const taskIds = queue.get(values.targetId)?.order ?? [values.targetId]
+        if (!(await confirmInterruption(taskIds))) {
+            throw new Failure('cancelled')
+        }
+        schedule.save(values)
+    }
 
     const fields = [
         {
@@ -119,7 +130,7 @@ export function ScheduleEditPage({ route }) {
             title={id ? t('schedules.edit') : t('schedules.new')}
             form={form}
             fields={fields}
-            onSave={schedule.save}
+            onSave={saveSchedule}
             removal={removal}
         >
             <AlarmNotice />

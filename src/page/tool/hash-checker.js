@@ -62,7 +62,8 @@ export function HashCheckerPage({ route }) {
         )
     }
 
-    const setExpected = (expected) => form.set({ expected, algorithm: guessAlgorithm(expected) ?? values.algorithm })
+    const setExpected = (expected) => form.set({ expected })
+    const impliedAlgorithm = guessAlgorithm(values.expected)
     async function check() {
         const checked = await dialogs.runJob(t('hash.computing'), ({ signal }) =>
             tool.checkHash({ ...values, ref: values.file.ref }, signal),
@@ -75,6 +76,8 @@ export function HashCheckerPage({ route }) {
             name: 'algorithm',
             control: 'choice',
             label: t('hash.algorithm'),
+            value: impliedAlgorithm ?? values.algorithm,
+            hint: impliedAlgorithm && t('hashChecker.algorithmHint'),
             options: HASH_ALGORITHMS.map((value) => ({ value, title: t(`hash.${value}`) })),
         },
         {

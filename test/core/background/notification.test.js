@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { BEHAVIOURS } from '../../server/behaviours.js'
 import { replyWith } from '../../server/replies.js'
-import { openPlannerApp } from '../planner/planner-app.js'
+import { LARGE_FILE, openPlannerApp } from '../planner/planner-app.js'
 
 async function downloadAndNotify(app, name) {
     const task = await app.finish(await app.add(name))
@@ -115,4 +116,16 @@ test('a notification that fails to post does not keep the service running', asyn
     await downloadAndNotify(app, 'small.bin')
 
     assert.equal(app.switches.service, null)
+})
+
+test('Pause all leaves a task that cannot resume running, and says so', async (t) => {
+    const app = await openPlannerApp(t, { handle: BEHAVIOURS['has no ranges'](LARGE_FILE) })
+    const [id] = await app.addTasks(['large'])
+    await app.advanceSeconds(1)
+
+    app.phone.tapNotification({ action: 'pause-all' })
+    await app.advanceSeconds(1)
+
+    assert.equal(app.getStatus(id), 'running')
+    assert.equal(app.switches.notifications[0].title, 'A download is still running')
 })

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { LIMIT } from '../../../src/constant.js'
 import { parseLinkList } from '../../../src/input/link-list.js'
 import { parseLink } from '../../../src/input/link.js'

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { Failure } from '../../../src/failure.js'
 import { parseHash } from '../../../src/input/hash.js'
 import { parseHeaders } from '../../../src/input/headers.js'

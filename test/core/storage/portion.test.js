@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { Buffer } from 'node:buffer'
 import { test } from 'node:test'
+import { readDraft } from '../../../src/download/draft.js'
 import { nextPortion, portionName, readPortionName, resolvePortion } from '../../../src/file/portion.js'
 import { parsePortion } from '../../../src/input/portion.js'
 import { bytesOf } from '../../server/content.js'
@@ -49,4 +50,11 @@ test('"next part" continues until the portions cover the file', async (t) => {
     assert.equal(tasks.length, 4)
     assert.equal(tasks.at(-1).fileName, 'file.bin.bytes-75000-100002-of-100003.part')
     assert.ok(Buffer.concat(tasks.map(({ storagePath }) => app.readFile(storagePath))).equals(bytesOf(app.content)))
+})
+
+test('a portion is rejected when the HEAD request showed no range support', () => {
+    const file = { problem: null, totalBytes: 100, acceptsRanges: false }
+    const draft = { url: 'http://files.test/a.zip', portion: { unit: 'percent', from: '0', to: '50' }, file }
+
+    assert.throws(() => readDraft(draft, 8), { details: { portion: { code: 'portion-unavailable', details: {} } } })
 })

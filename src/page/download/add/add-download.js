@@ -22,6 +22,7 @@ import { LinkStatus } from './link-status.js'
 import { OptionRows } from './option-rows.js'
 import { SpaceWarning } from './space-warning.js'
 import { useProbe } from './use-probe.js'
+import { useShowAddedTask } from './use-show-added-task.js'
 import { useFreeBytesByVolume, VolumeField } from './volume-field.js'
 
 // More than a keyboard's ".com" key or a word that it completes.
@@ -44,6 +45,7 @@ export function AddDownloadPage({ navigation, route }) {
     const { browser, download, settings, storage } = useCore()
     const dialogs = useDialogs()
     const go = useGo()
+    const showAddedTask = useShowAddedTask()
     const settleFolder = useFolderOffer()
     const freeBytesByVolume = useFreeBytesByVolume()
     const form = useForm(() => {
@@ -72,14 +74,10 @@ export function AddDownloadPage({ navigation, route }) {
         navigation.replace(name, params)
     }
 
-    function leaveFor(place, params) {
-        allowLeaving()
-        go.toPlace(place, params)
-    }
-
     function openInBrowser() {
         browser.openTab(link)
-        leaveFor('browser')
+        allowLeaving()
+        go.toPlace('browser')
     }
 
     function enterLink(text, isPasted = text.length - values.url.length >= PASTED_LENGTH) {
@@ -99,8 +97,9 @@ export function AddDownloadPage({ navigation, route }) {
         download.check(draft)
         const [duplicate] = (await download.findDuplicates([link], draft)).values()
         async function add() {
-            const shownTaskId = await download.add({ ...draft, folder: await settleFolder(values.folder) })
-            leaveFor('downloads', { shownTaskId })
+            const taskId = await download.add({ ...draft, folder: await settleFolder(values.folder) })
+            allowLeaving()
+            showAddedTask(taskId)
         }
         const items = [
             {

@@ -17,8 +17,8 @@ import { toggleItem } from '../../../util/list.js'
 import { hostOf } from '../../../util/url.js'
 import { useFolderOffer } from '../../shared/folders.js'
 import { useCore } from '../../shared/use-core.js'
-import { useGo } from '../../shared/use-go.js'
 import { GROUPING_FIELDS } from './option-rows.js'
+import { useShowAddedTask } from './use-show-added-task.js'
 
 function Checklist({ form, found: { links, duplicates }, skipped, onSkip }) {
     const { t } = useTranslation()
@@ -60,7 +60,7 @@ export function AddManyPage({ route }) {
     const { t } = useTranslation()
     const { device, download, storage } = useCore()
     const dialogs = useDialogs()
-    const go = useGo()
+    const showAddedTask = useShowAddedTask()
     const settleFolder = useFolderOffer()
     const form = useForm(() => ({ text: route.params.text, folder: storage.defaultFolder(), queueId: null, labelId: null }))
     const [found, setFound] = useState(null)
@@ -96,11 +96,11 @@ export function AddManyPage({ route }) {
     const chosen = found.links.filter((link) => !skipped.has(link))
     async function save({ text: _text, ...draft }) {
         const folder = await settleFolder(draft.folder)
-        const [shownTaskId] = await dialogs.runJob(t('many.adding'), (job) =>
+        const [firstTaskId] = await dialogs.runJob(t('many.adding'), (job) =>
             download.addMany(chosen, { ...draft, folder }, job),
         )
         allowLeaving()
-        go.toPlace('downloads', { shownTaskId })
+        showAddedTask(firstTaskId)
     }
     const actions = [
         {

@@ -4,7 +4,7 @@ import { Field } from '../../../comp/field.js'
 import { FormFields } from '../../../comp/form-fields.js'
 import { ItemRow } from '../../../comp/rows.js'
 import { useDialogs } from '../../../comp/use-dialogs.js'
-import { checkRequestDetails } from '../../../download/draft.js'
+import { checkRequestDetails, lacksRangeSupport } from '../../../download/draft.js'
 import { parseHash } from '../../../input/hash.js'
 import { parsePortion } from '../../../input/portion.js'
 import { formatPortion } from '../../../locale/format.js'
@@ -22,7 +22,7 @@ function PortionRow({ form, file }) {
     const { t } = useTranslation()
     const dialogs = useDialogs()
     const portion = form.values.portion && parsePortion(form.values.portion)
-    const isOff = Boolean(file && !file.problem && (file.isStream || !file.acceptsRanges))
+    const isOff = lacksRangeSupport(file)
 
     function fields({ unit }) {
         const isPercent = unit === 'percent'
@@ -92,11 +92,11 @@ export function OptionRows({ form, file }) {
 
     return (
         <View>
-            <FormFields form={form} fields={GROUPING_FIELDS} />
-            <PortionRow form={form} file={file} />
+            <FormFields form={form} fields={[...GROUPING_FIELDS, { name: 'portion', control: PortionRow, form, file }]} />
             <ItemRow
                 icon="shield-check-outline"
                 title={t('hash.expected')}
+                detail={expected && form.values.portion && t('portion.hashHint')}
                 value={expected ? `${t(`hash.${expected.algorithm}`)} ${expected.hash}` : t('common.none')}
                 onPress={editHash}
             />

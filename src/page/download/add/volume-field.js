@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useSnapshot } from 'valtio'
 import { ChoiceField } from '../../../comp/form-fields.js'
 import { useDialogs } from '../../../comp/use-dialogs.js'
 import { SECOND_MS } from '../../../constant.js'
@@ -39,6 +40,14 @@ export function VolumeField({ value, freeBytesByVolume, onChange }) {
     const findDirectory = (volume) => directories.find((directory) => directory.volume === volume)
     const volumes = freeBytesByVolume.sd !== null || findDirectory('sd') ? ['internal', 'sd'] : ['internal']
     const freeBytes = freeBytesByVolume[value.volume]
+
+    const isUnreachable = useSnapshot(storage.state).unreachableRefs.includes(value.ref)
+
+    useEffect(() => {
+        if (isUnreachable) {
+            onChange(storage.defaultFolder())
+        }
+    }, [isUnreachable, onChange, storage])
 
     async function selectVolume(volume) {
         onChange(findDirectory(volume) ?? (await storage.pickFolder()) ?? value)

@@ -107,6 +107,9 @@ export function TaskNotices({ task }) {
             {task.error ? <FailureNotice task={task} /> : null}
             {task.retry ? <Notice title={describeTrouble(task)} text={describeStatus(task)} /> : null}
             {task.actualHash ? <HashNotice task={task} /> : null}
+            {task.portion && task.hashResult === 'mismatch' ? (
+                <Notice title={t('portion.hashHint')} text={t('portion.hashText')} />
+            ) : null}
             {task.isPublicCopyLeft && task.isPrivate ? <ProblemNotice problem={{ code: 'public-copy-left' }} /> : null}
             {task.notes.map((note) => (
                 <Notice

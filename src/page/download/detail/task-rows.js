@@ -8,6 +8,7 @@ import { formatPlace } from '../../../locale/format.js'
 import { hostOf } from '../../../util/url.js'
 import { useFolderChoice } from '../../shared/folders.js'
 import { LabelRow, QueueRow } from '../../shared/grouping-rows.js'
+import { useAssignToQueue, useConfirmInterruption } from '../../shared/use-confirm-interruption.js'
 import { useCore } from '../../shared/use-core.js'
 import { useTaskActions } from '../use-task-actions.js'
 import { useHashActions } from './use-hash-actions.js'
@@ -15,7 +16,9 @@ import { useHashActions } from './use-hash-actions.js'
 /** Takes the task's record without its live figures, so that progress does not redraw it. */
 export const TaskRows = memo(function TaskRows({ task }) {
     const { t } = useTranslation()
-    const { download, queue } = useCore()
+    const { download } = useCore()
+    const assignToQueue = useAssignToQueue()
+    const confirmInterruption = useConfirmInterruption()
     const dialogs = useDialogs()
     const actions = useTaskActions()
     const describeFolderChoice = useFolderChoice()
@@ -28,8 +31,14 @@ export const TaskRows = memo(function TaskRows({ task }) {
     const showLink = () =>
         dialogs.menu({ title: t('task.link'), text: task.url, items: [actions.copyLink(task), actions.renew(task)] })
 
+    async function changeOutputDirectory(directory) {
+        if (directory.ref !== task.folder.ref && (await confirmInterruption([id]))) {
+            await download.setFolder(id, directory)
+        }
+    }
+
     function showPath() {
-        const choice = describeFolderChoice({ value: task.folder, onChange: (folder) => download.setFolder(id, folder) })
+        const choice = describeFolderChoice({ value: task.folder, onChange: changeOutputDirectory })
         const change = !task.storagePath &&
             !isDone &&
             !task.isPrivate && { title: t('storage.choose'), icon: choice.icon, onPress: () => dialogs.select(choice) }
@@ -66,7 +75,7 @@ export const TaskRows = memo(function TaskRows({ task }) {
             {isDone ? null : (
                 <ItemRow icon="call-split" title={t('task.threads')} value={String(task.threads)} onPress={editThreads} />
             )}
-            {isDone ? null : <QueueRow value={task.queueId} onChange={(queueId) => queue.assign([id], queueId)} />}
+            {isDone ? null : <QueueRow value={task.queueId} onChange={(queueId) => assignToQueue([id], queueId)} />}
             <LabelRow value={task.labelId} onChange={(labelId) => download.setLabel([id], labelId)} />
             <ItemRow
                 icon="shield-check-outline"

@@ -3,12 +3,14 @@ import { IconButton } from '../../../comp/button.js'
 import { Header } from '../../../comp/screen.js'
 import { useDialogs } from '../../../comp/use-dialogs.js'
 import { useGrouping } from '../../shared/grouping-rows.js'
+import { useAssignToQueue } from '../../shared/use-confirm-interruption.js'
 import { useCore } from '../../shared/use-core.js'
 import { useTaskActions } from '../use-task-actions.js'
 
 export function SelectionHeader({ tasks, onSelectAll, onEnd }) {
     const { t } = useTranslation()
-    const { download, queue } = useCore()
+    const { download } = useCore()
+    const assignToQueue = useAssignToQueue()
     const dialogs = useDialogs()
     const actions = useTaskActions()
     const labels = useGrouping('label')
@@ -26,7 +28,7 @@ export function SelectionHeader({ tasks, onSelectAll, onEnd }) {
             actions.pause(tasks),
             actions.resume(tasks),
             regroup(labels, download.setLabel),
-            regroup(queues, queue.assign),
+            regroup(queues, assignToQueue),
             actions.hide(tasks),
             { ...actions.remove(tasks), tone: 'bad' },
         ]

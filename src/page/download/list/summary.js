@@ -29,21 +29,29 @@ function TotalSpeed() {
 function QuotaUse() {
     const { t } = useTranslation()
     const { usedBytes, limitBytes, period } = useSnapshot(useCore().quota.saved)
+    const periodName = t(`quota.current.${period}`)
+    const usageText = formatShare(usedBytes, limitBytes)
+    if (limitBytes === null) {
+        return (
+            <View style={styles.usage}>
+                <Caption>{periodName}</Caption>
+                <Text isStrong isTabular>
+                    {usageText}
+                </Text>
+            </View>
+        )
+    }
     return (
         <Column gap={6} style={[layout.fill, styles.quota]}>
             <Row isSpread gap={0} style={styles.quotaText}>
-                <Caption lines={1}>{t(`quota.current.${period}`)}</Caption>
-                <Caption isTabular style={layout.rigid}>
-                    {formatShare(usedBytes, limitBytes)}
-                </Caption>
+                <Caption>{periodName}</Caption>
+                <Caption isTabular>{usageText}</Caption>
             </Row>
-            {limitBytes === null ? null : (
-                <ProgressBar
-                    label={t('quota.title')}
-                    fraction={usedBytes / limitBytes}
-                    tone={usedBytes >= limitBytes ? 'bad' : 'accent'}
-                />
-            )}
+            <ProgressBar
+                label={t('quota.title')}
+                fraction={usedBytes / limitBytes}
+                tone={usedBytes >= limitBytes ? 'bad' : 'accent'}
+            />
         </Column>
     )
 }
@@ -56,7 +64,7 @@ export const Summary = memo(function Summary() {
     const { lostRecords, isSavingBlocked } = useSnapshot(core.health)
     return (
         <Column style={styles.summary}>
-            <Row gap={space.gutter} style={styles.figures}>
+            <Row isSpread gap={space.gutter} style={styles.figures}>
                 {showsTotalSpeed ? <TotalSpeed /> : null}
                 <QuotaUse />
             </Row>
@@ -79,6 +87,7 @@ const styles = StyleSheet.create({
     summary: { paddingHorizontal: space.gutter, paddingBottom: space.inset },
     figures: { alignItems: 'flex-end' },
     speed: { width: '44%' },
-    quota: { paddingBottom: 6 },
+    usage: { alignItems: 'flex-end', paddingBottom: space.rule },
+    quota: { maxWidth: 240, paddingBottom: 6 },
     quotaText: { flexWrap: 'wrap', columnGap: space.gap },
 })
