@@ -3,12 +3,12 @@ import { lengthOf } from '../file/spans.js'
 
 const ASSUMED_JOIN_BYTES_PER_MS = 600_000
 const MIN_ROUND_TRIP_MS = 10
-const STEPS_PER_CHUNK = 8
+const STEPS_PER_CHUNK = 6
 const TRAILING_CHUNK_FRACTION = 1 / 4
 
 /**
  * Chunks that finish together leave the whole join until the download has ended. To avoid that, each chunk's tail is
- * deferred, and tails are fetched in file order, `stepBytes` a request. The trailing chunks have long tails, so their
+ * deferred, and tails are fetched in file order, up to `stepBytes` a request. The trailing chunks have long tails, so their
  * connections become idle first and complete the leading chunks. Those are joined while every connection fetches one
  * step of the long tails. Returns `{ spans, stepBytes }`, or null if the extra requests would cost more than they save.
  */

@@ -12,6 +12,7 @@ export function createFlight({ clock, ticket, onAccepted }) {
         heardAt: clock.elapsed(),
         acceptedAt: null,
         receivedBytes: 0,
+        isNewConnection: true,
         hasNewBytes: false,
         hasTimedOut: false,
         /** Jobs replace this where another request might not get the same bytes. */

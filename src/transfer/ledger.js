@@ -1,9 +1,10 @@
 import { KIB } from '../constant.js'
 import { findGaps, lengthOf } from '../file/spans.js'
-import { maxBy, sumOf } from '../util/list.js'
+import { clamp, maxBy, sumOf } from '../util/list.js'
 
 const SMALLEST_SAVING_SECONDS = 0.04
 const SMALLEST_CUT_BYTES = 16 * KIB
+const MIN_TAIL_STEP_BYTES = 64 * KIB
 
 /**
  * Where an idle connection should cut in, as `{ claim, start }`, or null if that would save nothing. It helps the claim
@@ -30,8 +31,10 @@ export function chooseCut(claims, idleCount, { helperRate, startSeconds, rateOf,
     )
     const isHopeless = last.rate < helperRate / 4 && last.bytes - fairBytes < SMALLEST_CUT_BYTES
     const takenBytes = isHopeless ? last.bytes : fairBytes
+    const savedSeconds =
+        fairBytes === last.bytes ? last.seconds - startSeconds - fairBytes / helperRate : fairBytes / last.rate
     // Cutting a request short wastes what is already on its way, so a small saving is not worth it.
-    const savesEnough = fairBytes / last.rate >= Math.max(SMALLEST_SAVING_SECONDS, startSeconds / 2)
+    const savesEnough = savedSeconds >= Math.max(SMALLEST_SAVING_SECONDS, startSeconds / 2)
     return savesEnough && (isHopeless || takenBytes >= SMALLEST_CUT_BYTES)
         ? { claim: last.claim, start: last.claim.end - takenBytes }
         : null
@@ -51,11 +54,16 @@ export function createLedger({ chunks, pieces }) {
         return gap ? { start: gap.start, end: Math.min(gap.end, chunk?.end ?? Infinity) } : null
     }
 
-    /** As `findUnclaimed`, but the chunks' tails come last, a step at a time. */
+    /** As `findUnclaimed`, but `tailSpans` come last, in steps that shrink so that all connections finish together. */
     function findWithTailsLast(span, { spans: tailSpans, stepBytes }) {
-        const body = findUnclaimed(span, tailSpans)
-        const tail = body ? null : findUnclaimed(span)
-        return body ?? (tail && { start: tail.start, end: Math.min(tail.end, tail.start + stepBytes) })
+        const gapBeforeTails = findUnclaimed(span, tailSpans)
+        const tailGap = gapBeforeTails ? null : findUnclaimed(span)
+        if (!tailGap) {
+            return gapBeforeTails
+        }
+        const evenShareBytes = Math.ceil(sumOf(findGaps(span, pieces), lengthOf) / chunks.length)
+        const claimBytes = clamp(evenShareBytes, MIN_TAIL_STEP_BYTES, stepBytes)
+        return { start: tailGap.start, end: Math.min(tailGap.end, tailGap.start + claimBytes) }
     }
 
     return {

@@ -49,14 +49,13 @@ export function createPace(clock, flights) {
             return null
         }
         const roundTripMs = Math.min(quantile(answerTimes, 0.25), firstAnswerMs / ROUND_TRIPS_TO_CONNECT)
-        const startSeconds = (roundTripMs * (spareConnections > 0 ? 1 : ROUND_TRIPS_TO_CONNECT)) / SECOND_MS
-        const answerMs = quantile(answerTimes, 0.5)
+        const getLatencyMs = (isNewConnection) => roundTripMs * (isNewConnection ? ROUND_TRIPS_TO_CONNECT : 1)
+        const getRemainingLatencyMs = (flight) => Math.max(0, flight.startedAt + getLatencyMs(flight.isNewConnection) - now)
         return {
             helperRate,
-            startSeconds,
+            startSeconds: getLatencyMs(spareConnections === 0) / SECOND_MS,
             rateOf: (flight) => flight.rateOver(windowFor(helperRate), now) ?? helperRate,
-            waitOf: (flight) =>
-                flight.acceptedAt === null ? clamp((flight.startedAt + answerMs - now) / SECOND_MS, 0, startSeconds) : 0,
+            waitOf: (flight) => (flight.acceptedAt === null ? getRemainingLatencyMs(flight) / SECOND_MS : 0),
         }
     }
 
@@ -85,7 +84,8 @@ export function createPace(clock, flights) {
             remember(answerTimes, flight.acceptedAt - flight.startedAt)
             firstAnswerMs ??= answerTimes[0]
         },
-        noteStarted() {
+        noteStarted(flight) {
+            flight.isNewConnection = spareConnections === 0
             spareConnections = Math.max(0, spareConnections - 1)
         },
         noteFinished(flight) {

@@ -90,7 +90,7 @@ export function runConnections({ device: { clock }, budget, account, signal, liv
             },
         })
         flights.add(flight)
-        pace.noteStarted()
+        pace.noteStarted(flight)
         try {
             await job.run(flight)
             pace.noteFinished(flight)
