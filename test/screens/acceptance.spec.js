@@ -40,11 +40,13 @@ test('3. a task paused at 40% resumes there and transfers at most 1% extra', asy
     server.setRateLimit(200 * KIB)
     await app.press('Pause')
     await app.expectText('Paused')
+    server.setRateLimit(4 * MIB)
     await app.press('Resume')
     await app.expectText('Running')
 
     expect(await readPercent()).toBeGreaterThanOrEqual(40)
-    server.setRateLimit(4 * MIB)
+    // Hashing blocks this process, which also runs the server, so it must wait until the transfer has ended.
+    await expect(app.getByRole('button', 'Open')).toBeVisible({ timeout: 90_000 })
     await app.expectFile('video.mkv', LARGE_CONTENT)
     expect(server.stats.sentBytes).toBeLessThanOrEqual(1.01 * LARGE_CONTENT.sizeBytes)
 })
