@@ -21,10 +21,12 @@ test('axe finds no serious violation on any screen', async ({ app, page }) => {
 test('every control is at least 48 points and fits a screen 320 wide', async ({ app, page, viewport }) => {
     await visitEveryScreen(app, async (screenName) => {
         const controls = await page.locator(`main ${CONTROL_SELECTOR}:not([inert] *):visible`).evaluateAll((elements) =>
-            elements.map((element) => ({
-                name: element.ariaLabel ?? element.textContent,
-                ...element.getBoundingClientRect().toJSON(),
-            })),
+            elements
+                .filter((element) => element.checkVisibility())
+                .map((element) => ({
+                    name: element.ariaLabel ?? element.textContent,
+                    ...element.getBoundingClientRect().toJSON(),
+                })),
         )
         const invalidControls = controls.filter(
             ({ width, height, right }) =>

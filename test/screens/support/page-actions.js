@@ -11,7 +11,7 @@ export function createPageActions(page) {
     const getWebPage = () => page.frameLocator('iframe:not([inert] *)')
     const press = (name, role = 'button') => getByRole(role, name).first().click()
 
-    async function dragAbove(sourceName, targetName) {
+    async function dragOnce(sourceName, targetName) {
         await getByRole('img', `Drag ${sourceName}`).hover()
         const target = await getByRole('img', `Drag ${targetName}`).boundingBox()
         await page.mouse.down()
@@ -21,6 +21,15 @@ export function createPageActions(page) {
         }
         await page.waitForTimeout(DRAG_STEP_DELAY_MS)
         await page.mouse.up()
+    }
+
+    /** Retries, because the list ignores a drag that starts before it has measured its items. */
+    async function dragAbove(sourceName, targetName) {
+        const readTop = async (name) => (await getByRole('img', `Drag ${name}`).boundingBox()).y
+        await expect(async () => {
+            await dragOnce(sourceName, targetName)
+            expect(await readTop(sourceName)).toBeLessThan(await readTop(targetName))
+        }).toPass()
     }
 
     return {

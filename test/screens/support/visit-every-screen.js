@@ -73,6 +73,7 @@ async function visitTools(app, onScreen) {
     await app.press(/concert/, 'checkbox')
     await onScreen('task-picker')
     await app.press('Add')
+    await app.expectText('Top file goes first')
     await onScreen('range-joiner')
     await app.press('Back')
 }
