@@ -52,8 +52,8 @@ export function List({ items, renderItem, keyOf = idOf, empty, add, view, isOnPa
 export function ListItem({ end, below, children, ...props }) {
     return (
         <View style={styles.item}>
-            <View style={styles.line}>
-                <Touchable style={[layout.fill, styles.line, styles.body, !end && layout.gutters]} {...props}>
+            <View style={layout.row}>
+                <Touchable style={[layout.fill, layout.row, styles.body, !end && layout.gutters]} {...props}>
                     {children}
                 </Touchable>
                 {end ? <View style={styles.end}>{end}</View> : null}
@@ -76,7 +76,6 @@ const styles = StyleSheet.create({
         backgroundColor: color.accent,
     },
     item: { borderBottomWidth: space.rule, borderColor: color.page },
-    line: { flexDirection: 'row', alignItems: 'center' },
     body: { gap: space.inset, minHeight: 64, paddingVertical: space.inset, paddingLeft: space.gutter },
     end: { paddingHorizontal: space.tight },
     below: { paddingHorizontal: space.gutter, paddingBottom: space.inset },

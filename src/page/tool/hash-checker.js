@@ -62,7 +62,6 @@ export function HashCheckerPage({ route }) {
         )
     }
 
-    const setExpected = (expected) => form.set({ expected })
     const impliedAlgorithm = guessAlgorithm(values.expected)
     async function check() {
         const checked = await dialogs.runJob(t('hash.computing'), ({ signal }) =>
@@ -85,8 +84,7 @@ export function HashCheckerPage({ route }) {
             label: t('hashChecker.expected'),
             hint: t('hash.hint'),
             lines: 3,
-            after: <PasteButton onPaste={setExpected} />,
-            onChange: setExpected,
+            after: <PasteButton onPaste={(expected) => form.set({ expected })} />,
         },
     ]
     return (
